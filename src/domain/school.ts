@@ -1,0 +1,34 @@
+import type { Language } from './language';
+
+export const SCHOOL_LEVELS = [
+  'preschool',
+  'elementary',
+  'junior_high',
+  'senior_high',
+  'university',
+  'special',
+] as const;
+
+export type SchoolLevel = (typeof SCHOOL_LEVELS)[number];
+
+export const MAX_SAVED_SCHOOL_COUNT = 20;
+
+export interface School {
+  /** Includes the level, because one ministry code can serve two levels. */
+  id: string;
+  level: SchoolLevel;
+  name: string;
+  englishName: string | null;
+  townshipCode: string;
+  lat: number;
+  lon: number;
+  /** The source has no coordinates, so these are the township's. */
+  isLocationApproximate: boolean;
+}
+
+export function getSchoolName(
+  school: Pick<School, 'name' | 'englishName'>,
+  language: Language,
+): string {
+  return language === 'en' ? (school.englishName ?? school.name) : school.name;
+}
