@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#15181D</color>
+    <color name="accent">#7CC2E6</color>
+</resources>
