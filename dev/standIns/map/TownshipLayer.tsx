@@ -1,0 +1,113 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { mesh } from 'topojson-client';
+import {
+  getTownshipPolygons,
+  getTownshipTopology,
+} from '../../../src/domain/townshipBoundaries';
+import {
+  formatTownshipName,
+  getTownships,
+} from '../../../src/domain/townships';
+import { project, toScreenPoint, type Camera, type Size } from './camera';
+
+const LIGHT_COLORS = {
+  sea: '#C5DCE8',
+  land: '#F1EADA',
+  townshipBorder: '#DDD2B9',
+  countyBorder: '#B5A583',
+  label: '#7A6F58',
+};
+const DARK_COLORS: typeof LIGHT_COLORS = {
+  sea: '#14232E',
+  land: '#2A2D31',
+  townshipBorder: '#3D4148',
+  countyBorder: '#666B73',
+  label: '#A0A4AB',
+};
+
+/** Below this scale, the names of urban townships overlap. */
+const MIN_LABEL_SCALE = 2.5;
+const LABEL_WIDTH = 120;
+
+interface Props {
+  camera: Camera;
+  size: Size;
+  isDark: boolean;
+}
+
+export function TownshipLayer({ camera, size, isDark }: Props) {
+  const language = useTranslation().i18n.language === 'en' ? 'en' : 'zh-TW';
+  const paths = useMemo(buildPaths, []);
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const width = size.width / camera.scale;
+  const height = size.height / camera.scale;
+  const labels = (camera.scale < MIN_LABEL_SCALE ? [] : getTownships())
+    .map((township) => ({ township, ...toScreenPoint(township, camera, size) }))
+    .filter(({ x, y }) => x > 0 && x < size.width && y > 0 && y < size.height);
+
+  return (
+    <>
+      <Svg
+        {...size}
+        viewBox={`${camera.x - width / 2} ${camera.y - height / 2} ${width} ${height}`}
+        style={{ backgroundColor: colors.sea }}
+      >
+        <Path
+          d={paths.townships}
+          fill={colors.land}
+          fillRule="evenodd"
+          stroke={colors.townshipBorder}
+          strokeWidth={Math.min(1, camera.scale * 3) / camera.scale}
+          strokeLinejoin="round"
+        />
+        <Path
+          d={paths.countyBorders}
+          fill="none"
+          stroke={colors.countyBorder}
+          strokeWidth={1 / camera.scale}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      {labels.map(({ township, x, y }) => (
+        <Text
+          key={township.code}
+          aria-hidden
+          style={[styles.label, { color: colors.label, left: x, top: y }]}
+        >
+          {formatTownshipName(township, language)}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+function buildPaths() {
+  const topology = getTownshipTopology();
+  return {
+    townships: toPathData(getTownshipPolygons().flatMap(({ rings }) => rings)),
+    countyBorders: toPathData(
+      mesh(topology, topology.objects.counties).coordinates,
+    ),
+  };
+}
+
+function toPathData(lines: readonly (readonly number[])[][]): string {
+  const formatPosition = ([lon = 0, lat = 0]: readonly number[]) => {
+    const { x, y } = project({ lat, lon });
+    return `${x.toFixed(2)},${y.toFixed(2)}`;
+  };
+  return lines.map((line) => `M${line.map(formatPosition).join('L')}`).join('');
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+    fontSize: 12,
+    textAlign: 'center',
+  },
+});
