@@ -1,0 +1,5 @@
+from sunisle.schemas import Schema
+
+
+class Warning(Schema):
+    id: str

@@ -1,0 +1,22 @@
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+from sunisle.clock import to_taiwan_time
+
+TaiwanDatetime = Annotated[datetime, AfterValidator(to_taiwan_time)]
+
+
+class Schema(BaseModel):
+    """Base of every request and response body: snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        use_attribute_docstrings=True,
+        json_schema_serialization_defaults_required=True,
+    )

@@ -1,0 +1,45 @@
+from datetime import timedelta
+
+from celery import Celery
+
+from sunisle.config import Settings
+
+DEFAULT_QUEUE = "default"
+# Warning feeds have their own queue and worker, so a slow download cannot delay them.
+WARNINGS_QUEUE = "warnings"
+
+
+def create_task_queue(settings: Settings) -> Celery:
+    """Builds a Celery application without tasks, which is enough for `send_task`."""
+    database_url = settings.sqlalchemy_url.render_as_string(hide_password=False)
+    celery = Celery(
+        "sunisle",
+        broker=settings.celery_broker_url or f"sqla+{database_url}",
+        set_as_current=False,
+    )
+    celery.conf.update(
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues={DEFAULT_QUEUE: {}, WARNINGS_QUEUE: {}},
+        task_ignore_result=True,
+        task_time_limit=timedelta(minutes=15).total_seconds(),
+        worker_prefetch_multiplier=1,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+    )
+    return celery
+
+
+def schedule_task(
+    celery: Celery,
+    task_name: str,
+    *args: str,
+    interval: timedelta,
+    queue: str = DEFAULT_QUEUE,
+) -> None:
+    """Runs a task every `interval`. A queued run expires when the next is due."""
+    celery.conf.beat_schedule[":".join((task_name, *args))] = {
+        "task": task_name,
+        "args": args,
+        "schedule": interval,
+        "options": {"queue": queue, "expires": interval.total_seconds()},
+    }

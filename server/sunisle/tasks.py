@@ -1,0 +1,18 @@
+from celery import Celery
+
+from sunisle.accounts.mail import MailSender
+from sunisle.accounts.tasks import register_account_tasks
+from sunisle.alerts.tasks import register_alert_tasks
+from sunisle.content.tasks import register_content_tasks
+from sunisle.context import Context
+from sunisle.logs import configure_logging
+from sunisle.task_queue import create_task_queue
+
+
+def create_worker(context: Context, mail_sender: MailSender | None = None) -> Celery:
+    configure_logging()
+    celery = create_task_queue(context.settings)
+    register_alert_tasks(celery, context)
+    register_content_tasks(celery, context)
+    register_account_tasks(celery, context, mail_sender)
+    return celery
