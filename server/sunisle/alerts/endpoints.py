@@ -1,3 +1,81 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
 
-router = APIRouter(tags=["alerts"])
+from fastapi import APIRouter, FastAPI, Request, Response
+
+from sunisle.alerts.index import EMPTY_INDEX, WarningIndex
+from sunisle.alerts.schemas import Warning
+from sunisle.dependencies import LATITUDE_QUERY, LONGITUDE_QUERY, RequestTime
+from sunisle.errors import (
+    DataUnavailableError,
+    InvalidRequestError,
+    OutsideCoverageError,
+    describe_errors,
+)
+from sunisle.geography.cells import find_cell
+
+OVERDUE_KINDS_HEADER = "X-Overdue-Warning-Kinds"
+
+
+def get_warning_index(app: FastAPI) -> WarningIndex:
+    index: WarningIndex = app.state.warning_index
+    return index
+
+
+@asynccontextmanager
+async def follow_stored_warnings(app: FastAPI) -> AsyncIterator[None]:
+    app.state.warning_index = EMPTY_INDEX
+    yield
+
+
+router = APIRouter(tags=["warnings"], lifespan=follow_stored_warnings)
+
+
+@router.get(
+    "/warnings",
+    response_model=list[Warning],
+    responses={
+        200: {
+            "headers": {
+                OVERDUE_KINDS_HEADER: {
+                    "description": "Comma-separated kinds whose feed could not be read lately, "
+                    "so that the list may lack warnings of those kinds. Empty when none.",
+                    "schema": {"type": "string"},
+                }
+            }
+        },
+        **describe_errors(OutsideCoverageError, DataUnavailableError),
+    },
+)
+async def list_warnings(
+    request: Request,
+    now: RequestTime,
+    lat: Annotated[float | None, LATITUDE_QUERY] = None,
+    lon: Annotated[float | None, LONGITUDE_QUERY] = None,
+) -> Response:
+    """Active warnings, most severe first; without coordinates, nationwide.
+
+    With coordinates, the warnings of every township that the surrounding 0.01° cell touches.
+    """
+    township_codes = None
+    if lat is not None and lon is not None:
+        cell = find_cell(lat, lon)
+        if cell is None:
+            raise OutsideCoverageError
+        township_codes = cell.township_codes
+    elif lat is not None or lon is not None:
+        raise InvalidRequestError("lat and lon must be given together")
+
+    index = get_warning_index(request.app)
+    if index is EMPTY_INDEX:
+        raise DataUnavailableError("The warnings have not been loaded from the database yet")
+    return Response(
+        index.serialize_active(now, township_codes),
+        media_type="application/json",
+        headers={
+            OVERDUE_KINDS_HEADER: ",".join(index.list_overdue_kinds(now)),
+            # The app corrects its clock from the Date header, so no cache may replay it.
+            "Cache-Control": "no-store",
+        },
+    )
