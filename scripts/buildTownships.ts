@@ -2,9 +2,7 @@
 // the township's most central school, because a centroid can lie on an
 // uninhabited summit or at sea.
 import path from 'node:path';
-
 import pointInPolygon from 'point-in-polygon-hao';
-
 import { type Coordinates, getDistanceKm } from '../src/domain/coordinates';
 import {
   getTownshipPolygons,
@@ -74,8 +72,9 @@ function findMedoid(points: Coordinates[]): Coordinates | undefined {
 }
 
 function getBoundsCenter(townshipCode: string): Coordinates {
-  const [{ west, south, east, north }] = getPolygons(townshipCode).sort(
-    (first, second) => second.rings[0].length - first.rings[0].length,
+  const { west, south, east, north } = getPolygons(townshipCode).reduce(
+    (largest, polygon) =>
+      polygon.rings[0].length > largest.rings[0].length ? polygon : largest,
   );
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }

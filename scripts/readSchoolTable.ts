@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
-
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-
 import { SCHOOL_LEVELS } from '../src/domain/school';
 
 function createCoordinateSchema(min: number, max: number) {
@@ -57,10 +55,10 @@ function parseRow(
   record: Record<string, string>,
   lineNumber: number,
 ): SchoolTableRow {
-  const values = Object.entries(record).map(([column, value]) => [
-    column,
-    value.normalize('NFKC').replace(/\s+/g, ' ').trim(),
-  ]);
+  const values = Object.entries(record).map(
+    ([column, value]) =>
+      [column, value.normalize('NFKC').replace(/\s+/g, ' ').trim()] as const,
+  );
   if (values.some(([, value]) => value.includes('\uFFFD'))) {
     throw new Error(`Line ${lineNumber} is not UTF-8; save the table as UTF-8`);
   }

@@ -30,5 +30,8 @@ export function getSchoolName(
   school: Pick<School, 'name' | 'englishName'>,
   language: Language,
 ): string {
-  return language === 'en' ? (school.englishName ?? school.name) : school.name;
+  if (language === 'en' && school.englishName) {
+    return school.englishName.replace(/(Elementary|Junior High) School$/, '$1');
+  }
+  return school.name;
 }

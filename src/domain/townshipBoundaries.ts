@@ -1,4 +1,3 @@
-import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
@@ -16,10 +15,18 @@ type TownshipTopology = Topology<{
   nation: GeometryCollection;
 }>;
 
+export type Ring = [lon: number, lat: number][];
+
+/** The outer ring, then any holes. */
+type Rings = [Ring, ...Ring[]];
+
+type TownshipGeometry =
+  | { type: 'Polygon'; coordinates: Rings }
+  | { type: 'MultiPolygon'; coordinates: Rings[] };
+
 export interface TownshipPolygon {
   townshipCode: string;
-  /** GeoJSON order: the outer ring, then holes; positions are [lon, lat]. */
-  rings: Position[][];
+  rings: Rings;
   west: number;
   south: number;
   east: number;
@@ -41,7 +48,7 @@ export function getTownshipPolygons(): readonly TownshipPolygon[] {
 
 function decodePolygons(topology: TownshipTopology): TownshipPolygon[] {
   return feature(topology, topology.objects.towns).features.flatMap((town) => {
-    const geometry = town.geometry as Polygon | MultiPolygon;
+    const geometry = town.geometry as TownshipGeometry;
     const polygons =
       geometry.type === 'Polygon'
         ? [geometry.coordinates]
@@ -52,10 +59,7 @@ function decodePolygons(topology: TownshipTopology): TownshipPolygon[] {
   });
 }
 
-function createPolygon(
-  townshipCode: string,
-  rings: Position[][],
-): TownshipPolygon {
+function createPolygon(townshipCode: string, rings: Rings): TownshipPolygon {
   const longitudes = rings[0].map((position) => position[0]);
   const latitudes = rings[0].map((position) => position[1]);
   return {

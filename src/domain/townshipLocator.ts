@@ -1,9 +1,8 @@
-import type { Position } from 'geojson';
 import pointInPolygon from 'point-in-polygon-hao';
-
 import type { Coordinates } from './coordinates';
 import {
   getTownshipPolygons,
+  type Ring,
   type TownshipPolygon,
 } from './townshipBoundaries';
 import { getTownship, type Township } from './townships';
@@ -71,12 +70,11 @@ function isWithinBounds(
 }
 
 /** Measures on a plane whose origin is `point`. */
-function getRingDistanceKm(point: Coordinates, ring: Position[]): number {
+function getRingDistanceKm(point: Coordinates, ring: Ring): number {
   const lonScale = Math.cos((point.lat * Math.PI) / 180);
   let minDistanceDegrees = Infinity;
-  for (let index = 1; index < ring.length; index++) {
-    const start = ring[index - 1];
-    const end = ring[index];
+  ring.forEach((end, index) => {
+    const start = ring[index - 1] ?? end;
     const x = (start[0] - point.lon) * lonScale;
     const y = start[1] - point.lat;
     const deltaX = (end[0] - start[0]) * lonScale;
@@ -89,6 +87,6 @@ function getRingDistanceKm(point: Coordinates, ring: Position[]): number {
       minDistanceDegrees,
       Math.hypot(x + fraction * deltaX, y + fraction * deltaY),
     );
-  }
+  });
   return minDistanceDegrees * KM_PER_DEGREE;
 }
