@@ -39,7 +39,8 @@ export function readSchoolTable(tablePath: string): SchoolTableRow[] {
 export function parseSchoolTable(content: Buffer | string): SchoolTableRow[] {
   const rows = parse<SchoolTableRow, Record<string, string>>(content, {
     bom: true,
-    columns: (names: string[]) => names.map((name) => name.toLowerCase()),
+    columns: parseHeader,
+    record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     trim: true,
@@ -49,6 +50,19 @@ export function parseSchoolTable(content: Buffer | string): SchoolTableRow[] {
     throw new Error('The school table has no rows');
   }
   return rows;
+}
+
+function parseHeader(names: string[]): string[] {
+  const columns = names.map((name) => name.toLowerCase());
+  const missingColumns = Object.keys(rowSchema.shape).filter(
+    (column) => !columns.includes(column),
+  );
+  if (missingColumns.length > 0) {
+    throw new Error(
+      `Line 1 must be a comma-separated header; it lacks ${missingColumns.join(', ')}`,
+    );
+  }
+  return columns;
 }
 
 function parseRow(

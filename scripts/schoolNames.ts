@@ -45,6 +45,7 @@ export function shortenEnglishName(
   }
   const county = township.county.en.replace(/ (City|County)$/, '');
   return officialName
+    .replaceAll('’', "'")
     .replace(new RegExp(`^${county}( (City|County|Municipal))+,? `, 'i'), '')
     .replace(/(School), .*(City|County|District|Township)$/, '$1');
 }

@@ -73,6 +73,12 @@ describe('school directory build', () => {
     );
   });
 
+  it('names a missing column', () => {
+    expect(() => parseSchoolTable('id,level,name_zh,name_en,lat,lon')).toThrow(
+      'lacks town_code',
+    );
+  });
+
   it('rejects an empty table', () => {
     expect(() => buildRows()).toThrow('no rows');
   });
