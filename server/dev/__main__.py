@@ -2,6 +2,7 @@
 
 import psycopg
 import typer
+from sqlalchemy import delete
 
 from dev.accounts import seed_accounts
 from dev.content import seed_content
@@ -11,6 +12,20 @@ from dev.medical import seed_medical
 from sunisle.cli import app
 from sunisle.command_line import exit_with_error, get_command_context
 from sunisle.config import ConfigurationError
+from sunisle.context import Context
+from sunisle.ingestion.registry import list_enabled_feeds
+from sunisle.ingestion.service import ingest_feed
+from sunisle.weather.models import SiteRecord
+
+
+def ingest_all_feeds(context: Context) -> None:
+    # Starting empty keeps sample data out of live data after CWA_API_KEY is set.
+    with context.database.sessions.begin() as session:
+        session.execute(delete(SiteRecord))
+    feeds = list_enabled_feeds(context.settings)
+    success_count = sum(ingest_feed(context, feed).last_error is None for feed in feeds)
+    source = "sample data" if context.is_sample_data else "live data"
+    typer.echo(f"Ingested {success_count} of {len(feeds)} feeds ({source})")
 
 
 @app.command("prepare")
@@ -26,6 +41,7 @@ def prepare_database(invocation: typer.Context) -> None:
             f"own or may create ({reason})"
         )
     migrate_database(context.settings)
+    ingest_all_feeds(context)
     seed_content(context)
     seed_medical(context)
     seed_accounts(context)

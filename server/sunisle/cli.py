@@ -6,6 +6,7 @@ import typer
 
 from sunisle.accounts.commands import commands as account_commands
 from sunisle.content.commands import commands as content_commands
+from sunisle.ingestion.commands import commands as ingestion_commands
 from sunisle.logs import configure_logging
 from sunisle.main import create_api
 from sunisle.medical.commands import commands as medical_commands
@@ -14,6 +15,7 @@ OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 # Tracebacks omit local variables, which can hold keys.
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.add_typer(ingestion_commands)
 app.add_typer(content_commands)
 app.add_typer(medical_commands)
 app.add_typer(account_commands)

@@ -16,6 +16,8 @@ class Context:
     clock: Clock = get_current_time
     # None selects the network.
     provider_transport: httpx.BaseTransport | None = None
+    # Set with a transport that does not reach the providers, so that responses say so.
+    is_sample_data: bool = False
 
     @cached_property
     def database(self) -> Database:

@@ -6,6 +6,7 @@ from sunisle.content import models as content_models
 from sunisle.database import Base
 from sunisle.ingestion import models as ingestion_models
 from sunisle.medical import models as medical_models
+from sunisle.weather import models as weather_models
 
 __all__ = [
     "account_models",
@@ -14,6 +15,7 @@ __all__ = [
     "ingestion_models",
     "medical_models",
     "metadata",
+    "weather_models",
 ]
 
 metadata = Base.metadata

@@ -14,7 +14,7 @@ from sunisle.config import DatabaseSettings, Settings
 from sunisle.context import Context
 from sunisle.main import create_app
 from sunisle.models import metadata
-from tests.support import FakeClock
+from tests.support import FakeClock, FakeProvider
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -58,9 +58,14 @@ def clock():
 
 
 @pytest.fixture
-def context(settings, clock):
+def provider():
+    return FakeProvider()
+
+
+@pytest.fixture
+def context(settings, clock, provider):
     """Tests commit for real, because NOTIFY needs it, so every table is emptied afterwards."""
-    context = Context(settings=settings, clock=clock)
+    context = Context(settings=settings, clock=clock, provider_transport=provider)
     yield context
     with context.database.engine.begin() as connection:
         for table in reversed(metadata.sorted_tables):

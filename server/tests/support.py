@@ -1,7 +1,13 @@
 import time
 from datetime import datetime, timedelta
+from pathlib import Path
+
+import httpx
 
 from sunisle.clock import to_taiwan_time
+from sunisle.ingestion.commands import select_feeds
+from sunisle.ingestion.registry import list_enabled_feeds
+from sunisle.ingestion.service import ingest_feed
 
 
 def parse_time(text):
@@ -31,3 +37,38 @@ def wait_until(predicate, timeout_seconds=20):
             raise TimeoutError(f"predicate was still false after {timeout_seconds} s")
         time.sleep(0.02)
     return result
+
+
+class FakeProvider(httpx.MockTransport):
+    """Answers each dataset with what the test set for it, and any other with 404."""
+
+    def __init__(self):
+        super().__init__(self.handle_dataset_request)
+        self.replies = {}
+        self.requests = []
+
+    def set_reply(self, dataset_id, reply):
+        """`reply` is JSON data, bytes, a file path, a response, an exception or a handler."""
+        self.replies[dataset_id] = reply
+
+    def handle_dataset_request(self, request):
+        self.requests.append(request)
+        reply = self.replies.get(request.url.path.rpartition("/")[2], httpx.Response(404))
+        match reply(request) if callable(reply) else reply:
+            case Exception() as error:
+                raise error
+            case httpx.Response() as response:
+                return response
+            case Path() as path:
+                return httpx.Response(200, content=path.read_bytes())
+            case bytes() as body:
+                return httpx.Response(200, content=body)
+            case document:
+                return httpx.Response(200, json=document)
+
+
+def ingest(context, *dataset_ids):
+    """Runs the feeds of `dataset_ids` and returns the status of the last."""
+    feeds = select_feeds(list_enabled_feeds(context.settings), dataset_ids)
+    statuses = [ingest_feed(context, feed) for feed in feeds]
+    return statuses[-1]

@@ -1,0 +1,3 @@
+from dev.providers.responder import Responder
+
+WARNING_RESPONDERS: dict[str, Responder] = {}

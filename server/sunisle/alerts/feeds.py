@@ -1,0 +1,3 @@
+from sunisle.ingestion.feed import Feed
+
+WARNING_FEEDS: tuple[Feed, ...] = ()

@@ -1,0 +1,3 @@
+from sunisle.ingestion.feed import Feed
+
+WEATHER_FEEDS: tuple[Feed, ...] = ()
