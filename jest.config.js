@@ -1,5 +1,6 @@
 const TRANSFORMED_PACKAGES = [
   '@meteocons',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   'react-native[^/]*',
@@ -23,7 +24,10 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   testTimeout: 60_000,
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.svg$': '<rootDir>/test/support/svgTransformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

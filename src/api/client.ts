@@ -57,6 +57,7 @@ export function createApiClient(
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter,
+    paramsSerializer: { indexes: null },
     // A captive portal answers 200 with HTML, which must be an error.
     responseType: 'json',
     transitional: { silentJSONParsing: false },

@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useTheme } from '../theme/ThemeContext';
+
+export function useRefreshControl(
+  onRefresh: (() => Promise<void>) | undefined,
+  props?: Partial<RefreshControlProps>,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) {
+    return undefined;
+  }
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type { campus as english } from '../en/campus';
+
+export const campus: typeof english = {};

@@ -1,0 +1,3 @@
+import type { fisheries as english } from '../en/fisheries';
+
+export const fisheries: typeof english = {};

@@ -1,0 +1,3 @@
+import type { science as english } from '../en/science';
+
+export const science: typeof english = {};

@@ -1,0 +1,3 @@
+export function useFisheriesTileLine(): string {
+  return '';
+}

@@ -1,0 +1,3 @@
+export function useHealthTileLine(): string {
+  return '';
+}

@@ -1,0 +1,3 @@
+export function useScienceTileLine(): string {
+  return '';
+}

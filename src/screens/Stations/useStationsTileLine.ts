@@ -1,0 +1,3 @@
+export function useStationsTileLine(): string {
+  return '';
+}

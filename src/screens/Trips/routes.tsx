@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Stack, createServiceLayout } from '../../navigation/Stack';
+import { TripsScreen } from './TripsScreen';
+
+export type TripsRoutes = {
+  Trips: undefined;
+  TripEditor: { tripId?: string };
+  TripDetail: { tripId: string };
+};
+
+export function renderTripsScreens(): ReactElement {
+  return (
+    <Stack.Group screenLayout={createServiceLayout('travel')}>
+      <Stack.Screen name="Trips" component={TripsScreen} />
+    </Stack.Group>
+  );
+}

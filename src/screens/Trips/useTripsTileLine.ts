@@ -1,0 +1,3 @@
+export function useTripsTileLine(): string {
+  return '';
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Stack } from '../../navigation/Stack';
+import { WarningsScreen } from './WarningsScreen';
+
+export type WarningsRoutes = {
+  Warnings: { townshipCode?: string } | undefined;
+  WarningDetail: { warningId: string };
+};
+
+export function renderWarningsScreens(): ReactElement {
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Warnings" component={WarningsScreen} />
+    </Stack.Group>
+  );
+}

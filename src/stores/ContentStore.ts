@@ -1,0 +1,5 @@
+import type { RootStore } from './RootStore';
+
+export class ContentStore {
+  constructor(private readonly root: RootStore) {}
+}

@@ -1,0 +1,5 @@
+import type { RootStore } from './RootStore';
+
+export class ForecastPointStore {
+  constructor(private readonly root: RootStore) {}
+}

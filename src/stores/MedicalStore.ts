@@ -1,0 +1,5 @@
+import type { RootStore } from './RootStore';
+
+export class MedicalStore {
+  constructor(private readonly root: RootStore) {}
+}

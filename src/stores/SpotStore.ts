@@ -1,0 +1,12 @@
+import type { WatchedPlace } from '../domain/watchedPlace';
+import type { RootStore } from './RootStore';
+
+export class SpotStore {
+  constructor(private readonly root: RootStore) {}
+
+  get watchedPlaces(): WatchedPlace[] {
+    return [];
+  }
+
+  async load(): Promise<void> {}
+}
