@@ -6,7 +6,8 @@ from fastapi import APIRouter, FastAPI, Request, Response
 
 from sunisle.alerts.index import EMPTY_INDEX, WarningIndex
 from sunisle.alerts.schemas import Warning
-from sunisle.dependencies import LATITUDE_QUERY, LONGITUDE_QUERY, RequestTime
+from sunisle.alerts.service import WARNINGS_CHANNEL, load_warning_index
+from sunisle.dependencies import LATITUDE_QUERY, LONGITUDE_QUERY, RequestTime, get_app_context
 from sunisle.errors import (
     DataUnavailableError,
     InvalidRequestError,
@@ -14,6 +15,9 @@ from sunisle.errors import (
     describe_errors,
 )
 from sunisle.geography.cells import find_cell
+from sunisle.listener import subscribe
+from sunisle.push.endpoints import get_broadcaster
+from sunisle.push.messages import build_update_message
 
 OVERDUE_KINDS_HEADER = "X-Overdue-Warning-Kinds"
 
@@ -25,8 +29,20 @@ def get_warning_index(app: FastAPI) -> WarningIndex:
 
 @asynccontextmanager
 async def follow_stored_warnings(app: FastAPI) -> AsyncIterator[None]:
+    context = get_app_context(app)
     app.state.warning_index = EMPTY_INDEX
-    yield
+
+    # Comparing whole copies also catches up on notifications missed during a database outage.
+    async def reload_and_push() -> None:
+        async with context.database.async_sessions() as session:
+            index = await load_warning_index(session)
+        message = build_update_message(get_warning_index(app), index, context.clock())
+        app.state.warning_index = index
+        if message is not None:
+            get_broadcaster(app).broadcast(message)
+
+    async with subscribe(context, WARNINGS_CHANNEL, reload_and_push):
+        yield
 
 
 router = APIRouter(tags=["warnings"], lifespan=follow_stored_warnings)

@@ -1,4 +1,4 @@
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, TypeAdapter
 
 from sunisle.alerts.levels import Severity, WarningKind
 from sunisle.schemas import Schema, TaiwanDatetime
@@ -34,3 +34,6 @@ class WarningSummary(Schema):
 class Warning(WarningSummary):
     text: str
     """The description and instructions in Chinese, as CWA issued them."""
+
+
+WARNING_LIST = TypeAdapter(list[Warning])

@@ -32,7 +32,7 @@ class Township:
 
     @property
     def is_coastal(self) -> bool:
-        return not self.coastline.is_empty
+        return not shapely.is_empty(self.coastline)
 
 
 def _parse_geometry(wkt: str) -> shapely.Geometry:

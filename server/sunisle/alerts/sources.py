@@ -1,0 +1,85 @@
+"""The datasets that warnings come from, and how each is read."""
+
+import logging
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sunisle.alerts.bulletins import FeedReport
+from sunisle.alerts.levels import WarningKind
+from sunisle.providers.cap import parse_cap_feed
+from sunisle.providers.client import ProviderClient
+from sunisle.providers.earthquakes import parse_earthquake_feed
+from sunisle.providers.errors import ProviderError
+from sunisle.providers.rain_fallback import parse_rain_fallback
+from sunisle.providers.sea_alerts import parse_sea_alert_feed
+
+RAIN_FALLBACK_DATASET_ID = "W-C0033-002"
+# A significant report is about 55 kB, and the feed is read every minute.
+EARTHQUAKE_REPORT_COUNT = 3
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class WarningSource:
+    dataset_id: str
+    description: str
+    kinds: tuple[WarningKind, ...]
+    # Receives the source, the client and the stored report.
+    read: Callable[["WarningSource", ProviderClient, FeedReport], FeedReport]
+    interval: timedelta = timedelta(minutes=1)
+
+
+def read_cap(source: WarningSource, client: ProviderClient, _stored: FeedReport) -> FeedReport:
+    return parse_cap_feed(client.fetch_cwa_rest(source.dataset_id), source.kinds[0])
+
+
+def read_rain(source: WarningSource, client: ProviderClient, stored: FeedReport) -> FeedReport:
+    try:
+        return read_cap(source, client, stored)
+    except ProviderError as error:
+        logger.warning("Feed %s failed; reading its fallback: %s", source.dataset_id, error)
+    fallback = parse_rain_fallback(client.fetch_cwa_rest(RAIN_FALLBACK_DATASET_ID))
+    # The fallback names whole counties, so it must not widen a message already read by township.
+    if stored.issued_at and fallback.issued_at and fallback.issued_at <= stored.issued_at:
+        return stored
+    return fallback
+
+
+def read_earthquakes(
+    source: WarningSource, client: ProviderClient, _stored: FeedReport
+) -> FeedReport:
+    params = {"limit": str(EARTHQUAKE_REPORT_COUNT)}
+    return parse_earthquake_feed(client.fetch_cwa_rest(source.dataset_id, params))
+
+
+def read_sea_alerts(
+    source: WarningSource, client: ProviderClient, _stored: FeedReport
+) -> FeedReport:
+    return parse_sea_alert_feed(client.fetch_cwa_file(source.dataset_id))
+
+
+SOURCES = (
+    WarningSource("W-C0033-003", "Heavy rain warnings", (WarningKind.HEAVY_RAIN,), read_rain),
+    WarningSource("W-C0033-004", "Cold warnings", (WarningKind.COLD,), read_cap),
+    WarningSource("W-C0033-005", "Heat warnings", (WarningKind.HEAT,), read_cap),
+    WarningSource("W-C0033-006", "Strong wind warnings", (WarningKind.STRONG_WIND,), read_cap),
+    WarningSource(
+        "W-C0034-001", "Typhoon warnings", (WarningKind.TYPHOON, WarningKind.MARINE), read_cap
+    ),
+    WarningSource(
+        "E-A0015-001", "Significant earthquakes", (WarningKind.EARTHQUAKE,), read_earthquakes
+    ),
+    WarningSource("E-A0016-001", "Local earthquakes", (WarningKind.EARTHQUAKE,), read_earthquakes),
+    WarningSource(
+        "O-B0069-001", "Tide alerts", (WarningKind.MARINE,), read_sea_alerts, timedelta(minutes=30)
+    ),
+    WarningSource(
+        "O-B0070-001", "Wave alerts", (WarningKind.MARINE,), read_sea_alerts, timedelta(minutes=30)
+    ),
+)
+
+
+def list_sources(kind: WarningKind) -> list[WarningSource]:
+    return [source for source in SOURCES if kind in source.kinds]
