@@ -1,12 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from sunisle.dependencies import Latitude, Longitude, RequestSession
 from sunisle.errors import DataUnavailableError, describe_errors
 from sunisle.medical.models import MedicalCategory
 from sunisle.medical.schemas import MedicalPlace
-from sunisle.medical.service import find_nearby_places
+from sunisle.medical.service import select_nearby_places_json
 
 DEFAULT_RADIUS_KM = 5
 MAX_RADIUS_KM = 30
@@ -14,7 +14,9 @@ MAX_RADIUS_KM = 30
 router = APIRouter(tags=["medical"])
 
 
-@router.get("/medical", responses=describe_errors(DataUnavailableError))
+@router.get(
+    "/medical", response_model=list[MedicalPlace], responses=describe_errors(DataUnavailableError)
+)
 async def list_medical_places(
     session: RequestSession,
     lat: Latitude,
@@ -26,12 +28,9 @@ async def list_medical_places(
         list[MedicalCategory] | None,
         Query(alias="category", description="Repeat for several categories. Default: all."),
     ] = None,
-) -> list[MedicalPlace]:
+) -> Response:
     """Clinics and hospitals within `radiusKm`, nearest first. Coordinates have 4 decimals."""
-    return await find_nearby_places(
-        session,
-        lat=lat,
-        lon=lon,
-        radius_km=radius_km,
-        categories=set(categories or MedicalCategory),
+    statement = select_nearby_places_json(
+        lat=lat, lon=lon, radius_km=radius_km, categories=set(categories or MedicalCategory)
     )
+    return Response(await session.scalar(statement), media_type="application/json")

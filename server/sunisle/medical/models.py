@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import Enum, Index
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sunisle.database import Base
@@ -24,10 +24,8 @@ class MedicalPlaceRecord(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[str]
-    kind: Mapped[MedicalKind] = mapped_column(Enum(MedicalKind, native_enum=False, length=16))
-    category: Mapped[MedicalCategory] = mapped_column(
-        Enum(MedicalCategory, native_enum=False, length=16)
-    )
+    kind: Mapped[str]
+    category: Mapped[str]
     lat: Mapped[float]
     lon: Mapped[float]
     phone: Mapped[str | None]

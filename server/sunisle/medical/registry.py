@@ -19,6 +19,7 @@ TRADITIONAL_CODE_PREFIX = "38"
 DENTAL_NAME_PATTERN = re.compile("牙醫")
 TRADITIONAL_NAME_PATTERN = re.compile("中醫(診所|醫院)")
 
+WHITESPACE_PATTERN = re.compile(r"[\s\x00]+")
 MAX_SKIPPED_RATIO = 0.5
 
 
@@ -26,17 +27,20 @@ class InvalidRegistryError(ValueError):
     pass
 
 
-def strip_text(value: object) -> object:
-    return value.strip() if isinstance(value, str) else value
+def normalize_whitespace(value: object) -> object:
+    return WHITESPACE_PATTERN.sub(" ", value).strip() if isinstance(value, str) else value
 
 
 class Properties(BaseModel):
     model_config = ConfigDict(str_strip_whitespace=True, coerce_numbers_to_str=True)
 
     id: str = Field(pattern=r"^[0-9A-Za-z]{1,20}$")
-    name: str = Field(pattern=r"^[^\x00-\x1f]{1,200}$")
+    name: Annotated[
+        str, Field(pattern=r"^[^\x00-\x1f]{1,200}$"), BeforeValidator(normalize_whitespace)
+    ]
     type: Annotated[
-        Literal["醫學中心", "區域醫院", "地區醫院", "基層醫療單位"], BeforeValidator(strip_text)
+        Literal["醫學中心", "區域醫院", "地區醫院", "基層醫療單位"],
+        BeforeValidator(normalize_whitespace),
     ]
     phone: str | None = None
 

@@ -6,7 +6,8 @@ from sqlalchemy import text
 
 from dev.medical import seed_medical
 from sunisle.medical.models import MedicalCategory
-from sunisle.medical.service import select_places_in_bounding_box
+from sunisle.medical.schemas import MedicalPlace
+from sunisle.medical.service import select_nearby_places_json
 
 ORIGIN = {"lat": 25.03, "lon": 121.54}
 
@@ -29,6 +30,14 @@ def test_place_has_the_documented_fields(client, import_features, build_feature)
             "phone": "02-23456789",
         }
     ]
+
+
+def test_response_has_the_fields_of_the_openapi_schema(client, import_features, build_feature):
+    import_features(build_feature())
+
+    [place] = client.get("/medical", params=ORIGIN).json()
+
+    assert place.keys() == MedicalPlace.model_fields.keys()
 
 
 def test_nearest_place_comes_first(client, import_features, build_feature):
@@ -78,7 +87,7 @@ def test_query_uses_the_coordinate_index(context, session, monkeypatch):
     monkeypatch.delenv("MEDICAL_SOURCE", raising=False)
     seed_medical(context)
     session.execute(text("ANALYZE medical_places"))
-    statement = select_places_in_bounding_box(
+    statement = select_nearby_places_json(
         **ORIGIN, radius_km=5, categories=list(MedicalCategory)
     ).compile(session.bind, compile_kwargs={"literal_binds": True})
 

@@ -74,6 +74,12 @@ def test_place_with_an_invalid_phone_is_kept(import_features, build_feature, get
     assert get_stored(MedicalPlaceRecord.phone) == [None]
 
 
+def test_line_break_in_a_name_becomes_a_space(import_features, build_feature, get_stored):
+    import_features(build_feature(name=" 測試醫院\r\n分院\x00"))
+
+    assert get_stored(MedicalPlaceRecord.name) == ["測試醫院 分院"]
+
+
 def test_byte_order_mark_is_accepted(import_features, build_feature, get_stored):
     import_features(build_feature(), encoding="utf-8-sig")
 
