@@ -18,6 +18,7 @@ def load_development_environment() -> None:
     set_default_variable("DATABASE_URL", "postgresql:///sunisle_dev")
     set_default_variable("SECRET_KEY", "development-secret-key-not-for-production")
     set_default_variable("PUBLIC_URL", "http://localhost:8000")
+    set_default_variable("TOURISM_SOURCES", "[]")
     set_default_variable("CWA_API_KEY", STAND_IN_API_KEY)
     if os.environ["CWA_API_KEY"] == STAND_IN_API_KEY:
         os.environ["MOENV_API_KEY"] = STAND_IN_API_KEY
