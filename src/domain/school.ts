@@ -26,6 +26,13 @@ export interface School {
   isLocationApproximate: boolean;
 }
 
+export interface SavedSchool {
+  /** A copy, so that Home and warning matching never load the directory. */
+  school: School;
+  alertsOn: boolean;
+  addedAt: number;
+}
+
 export function getSchoolName(
   school: Pick<School, 'name' | 'englishName'>,
   language: Language,

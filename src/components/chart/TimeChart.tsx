@@ -1,0 +1,138 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { SPACE } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ChartDrawing, DASH_PATTERN } from './ChartDrawing';
+import { ChartReadout } from './ChartReadout';
+import { layOutChart, type ChartData } from './layout';
+
+/** The screen's margins and the card's padding. */
+const HORIZONTAL_INSET = 4 * SPACE.lg;
+
+interface TimeChartProps extends ChartData {
+  title: string;
+  legend: { line: string; dashedLine?: string; bars?: string };
+  /** What a screen reader says in place of the drawing. */
+  summary: string;
+  /** The point that the readout shows until the chart is touched. */
+  initialIndex?: number;
+}
+
+/** A card with a line in the accent colour, and optionally a dashed line and bars. */
+export function TimeChart({
+  title,
+  legend,
+  summary,
+  initialIndex = 0,
+  ...data
+}: TimeChartProps): ReactElement {
+  const { colors, textScale } = useTheme();
+  // The estimate is exact on a phone, so the first frame has its final size.
+  const estimatedWidth = useWindowDimensions().width - HORIZONTAL_INSET;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const layout = layOutChart(data, measuredWidth || estimatedWidth, textScale);
+  return (
+    <Card>
+      <View style={styles.header}>
+        <AppText variant="cardTitle" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <View aria-hidden style={styles.legend}>
+          <LegendEntry label={legend.line}>
+            <Line
+              x1={1}
+              x2={15}
+              y1={6}
+              y2={6}
+              stroke={colors.accent}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+            />
+          </LegendEntry>
+          <LegendEntry label={legend.dashedLine}>
+            <Line
+              x1={1}
+              x2={15}
+              y1={6}
+              y2={6}
+              stroke={colors.wind}
+              strokeWidth={2}
+              strokeDasharray={DASH_PATTERN}
+              strokeLinecap="round"
+            />
+          </LegendEntry>
+          <LegendEntry label={legend.bars}>
+            <Line
+              x1={12}
+              x2={12}
+              y1={0}
+              y2={12}
+              stroke={colors.rain}
+              strokeWidth={6}
+              opacity={0.7}
+            />
+          </LegendEntry>
+        </View>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      >
+        <ChartReadout
+          positions={layout.line}
+          initialIndex={initialIndex}
+          chartWidth={layout.width}
+          baselineY={layout.baselineY}
+          color={colors.accent}
+        >
+          <ChartDrawing layout={layout} />
+        </ChartReadout>
+      </View>
+    </Card>
+  );
+}
+
+function LegendEntry({
+  label,
+  children,
+}: {
+  label: string | undefined;
+  children: ReactElement;
+}): ReactElement | null {
+  if (label === undefined) {
+    return null;
+  }
+  return (
+    <View style={styles.legendEntry}>
+      <Svg width={16} height={12}>
+        {children}
+      </Svg>
+      <AppText variant="caption" isMuted>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  title: { flexShrink: 1 },
+  legend: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.sm,
+  },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+});
