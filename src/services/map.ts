@@ -27,6 +27,8 @@ export interface MapViewProps {
   initialRegion: MapRegion;
   markers: readonly MapMarker[];
   isDark: boolean;
+  /** Points at the lower edge that a panel covers; the provider's logo stays above them. */
+  bottomInset?: number;
   accessibilityLabel: string;
   /** Called when a gesture or an animation has ended. */
   onRegionChange?: (region: MapRegion) => void;

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { mesh } from 'topojson-client';
@@ -11,6 +10,7 @@ import {
   formatTownshipName,
   getTownships,
 } from '../../../src/domain/townships';
+import { useLanguage } from '../../../src/hooks/useLanguage';
 import { project, toScreenPoint, type Camera, type Size } from './camera';
 
 const LIGHT_COLORS = {
@@ -39,7 +39,7 @@ interface Props {
 }
 
 export function TownshipLayer({ camera, size, isDark }: Props) {
-  const language = useTranslation().i18n.language === 'en' ? 'en' : 'zh-TW';
+  const language = useLanguage();
   const paths = useMemo(buildPaths, []);
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const width = size.width / camera.scale;

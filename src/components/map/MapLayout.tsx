@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { MapInsetContext, useHasMap } from './BaseMap';
+
+export const PANEL_RADIUS = 24;
+
+interface MapLayoutProps {
+  /** Floats over the top of the map: a back button, a search field, chips. */
+  header: ReactNode;
+  map: ReactNode;
+  /** The panel below the map. Without a map it takes all the space under `header`. */
+  children: ReactNode;
+}
+
+/** A full-screen map whose centre stays clear of the panel. */
+export function MapLayout({
+  header,
+  map,
+  children,
+}: MapLayoutProps): ReactElement {
+  const { colors, cardShadow } = useTheme();
+  const insets = useSafeAreaInsets();
+  const hasMap = useHasMap();
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <View style={hasMap && styles.fill}>
+        {hasMap && (
+          <View style={styles.map}>
+            <MapInsetContext value={PANEL_RADIUS}>{map}</MapInsetContext>
+          </View>
+        )}
+        <View style={[styles.header, { marginTop: insets.top }]}>{header}</View>
+      </View>
+      <View
+        style={[
+          styles.panel,
+          hasMap ? styles.panelUnderMap : styles.fill,
+          {
+            backgroundColor: colors.card,
+            boxShadow: cardShadow,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  map: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: -PANEL_RADIUS,
+  },
+  header: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    borderTopLeftRadius: PANEL_RADIUS,
+    borderTopRightRadius: PANEL_RADIUS,
+  },
+  panelUnderMap: { maxHeight: '52%' },
+});
