@@ -5,6 +5,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 
+from sunisle.access.openapi import document_access_control
 from sunisle.accounts.setup import install_accounts
 from sunisle.alerts.endpoints import router as alerts_router
 from sunisle.content.endpoints import router as content_router
@@ -57,6 +58,7 @@ def create_api() -> FastAPI:
     app.include_router(medical_router)
     app.include_router(content_router)
     app.include_router(monitoring_router)
+    document_access_control(app)
     return app
 
 

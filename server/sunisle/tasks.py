@@ -2,7 +2,6 @@ from celery import Celery
 
 from sunisle.accounts.mail import MailSender
 from sunisle.accounts.tasks import register_account_tasks
-from sunisle.alerts.tasks import register_alert_tasks
 from sunisle.content.tasks import register_content_tasks
 from sunisle.context import Context
 from sunisle.ingestion.tasks import register_ingestion_tasks
@@ -14,7 +13,6 @@ def create_worker(context: Context, mail_sender: MailSender | None = None) -> Ce
     configure_logging()
     celery = create_task_queue(context.settings)
     register_ingestion_tasks(celery, context)
-    register_alert_tasks(celery, context)
     register_content_tasks(celery, context)
     register_account_tasks(celery, context, mail_sender)
     return celery

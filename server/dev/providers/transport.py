@@ -1,10 +1,13 @@
 import httpx
 import orjson
 
+from dev.providers.forecasts import FORECAST_RESPONDERS
+from dev.providers.marine import MARINE_RESPONDERS
+from dev.providers.observations import OBSERVATION_RESPONDERS
 from dev.providers.warnings import WARNING_RESPONDERS
 from sunisle.context import Context
 
-RESPONDERS = {**WARNING_RESPONDERS}
+RESPONDERS = FORECAST_RESPONDERS | OBSERVATION_RESPONDERS | MARINE_RESPONDERS | WARNING_RESPONDERS
 
 
 def create_stand_in_transport(context: Context) -> httpx.MockTransport:

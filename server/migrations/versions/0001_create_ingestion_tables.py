@@ -24,7 +24,6 @@ def upgrade() -> None:
         sa.Column("feed_id", sa.String(), primary_key=True),
         sa.Column("site_id", sa.String(), primary_key=True),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("site", sa.Text(), nullable=False),
         sa.Column("data", sa.Text(), nullable=False),
     )
 

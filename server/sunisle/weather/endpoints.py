@@ -1,19 +1,58 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
 
-from sunisle.dependencies import Latitude, Longitude
+from fastapi import APIRouter, FastAPI, Request, Response
+
+from sunisle.alerts.endpoints import get_warning_index
+from sunisle.dependencies import Latitude, Longitude, get_app_context
 from sunisle.errors import DataUnavailableError, OutsideCoverageError, describe_errors
+from sunisle.geography.cells import load_cells
+from sunisle.listener import subscribe
+from sunisle.weather.feeds import WEATHER_CHANNEL
+from sunisle.weather.responses import create_response
 from sunisle.weather.schemas import ForecastPoint, WeatherSnapshot
+from sunisle.weather.service import WeatherService
 
-router = APIRouter(tags=["weather"])
+NOT_MODIFIED: dict[int | str, dict[str, Any]] = {
+    304: {"description": "`If-None-Match` holds the current `ETag`"}
+}
 
 
-@router.get("/weather", responses=describe_errors(OutsideCoverageError, DataUnavailableError))
-async def get_weather(lat: Latitude, lon: Longitude) -> WeatherSnapshot:
+@asynccontextmanager
+async def keep_weather_loaded(app: FastAPI) -> AsyncIterator[None]:
+    load_cells()
+    context = get_app_context(app)
+    service = app.state.weather_service = WeatherService(context)
+    async with subscribe(context, WEATHER_CHANNEL, service.reload):
+        yield
+
+
+def get_weather_service(app: FastAPI) -> WeatherService:
+    service: WeatherService = app.state.weather_service
+    return service
+
+
+router = APIRouter(tags=["weather"], lifespan=keep_weather_loaded)
+
+
+@router.get(
+    "/weather",
+    response_model=WeatherSnapshot,
+    responses=NOT_MODIFIED | describe_errors(OutsideCoverageError, DataUnavailableError),
+)
+async def get_weather(request: Request, lat: Latitude, lon: Longitude) -> Response:
     """Current conditions, forecasts, marine data and warnings for one 0.01° cell."""
-    raise DataUnavailableError("No weather data has been ingested yet")
+    warnings = get_warning_index(request.app)
+    snapshot = get_weather_service(request.app).get_snapshot(lat, lon, warnings)
+    return create_response(request, snapshot)
 
 
-@router.get("/forecast-points")
-async def list_forecast_points() -> list[ForecastPoint]:
+@router.get(
+    "/forecast-points",
+    response_model=list[ForecastPoint],
+    responses=NOT_MODIFIED | describe_errors(DataUnavailableError),
+)
+async def list_forecast_points(request: Request) -> Response:
     """Peaks, forests, beaches, ports and other named places that have their own forecast."""
-    return []
+    return create_response(request, get_weather_service(request.app).get_forecast_points())

@@ -16,5 +16,4 @@ class SiteRecord(Base):
     # When `data` last changed.
     received_at: Mapped[datetime]
     # JSON of a model in records.py. It is text because no query looks inside it.
-    site: Mapped[str] = mapped_column(Text)
     data: Mapped[str] = mapped_column(Text)

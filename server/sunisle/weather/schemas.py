@@ -115,7 +115,7 @@ class DataSources(Schema):
     marine_forecast: DataSource | None
 
 
-class WeatherSnapshot(Schema):
+class SnapshotSummary(Schema):
     key: str = Field(examples=["25.03,121.54"])
     """The requested coordinates, rounded to 2 decimals."""
     fetched_at: TaiwanDatetime
@@ -138,10 +138,14 @@ class WeatherSnapshot(Schema):
     wave_m: float | None
     sea_temp_c: float | None
     forecast_horizon_days: int
-    """Number of dates, counting today, that the forecast covers."""
+    """Number of dates, counting today, that the forecast covers; 0 without a forecast."""
     attribution: str
     is_sample_data: bool
     """True when the values do not come from the providers."""
+    data_sources: DataSources
+
+
+class WeatherSnapshot(SnapshotSummary):
     alerts: list[Warning]
     """Warnings of every township that the cell touches."""
     hourly: list[HourlyForecast]
@@ -154,4 +158,3 @@ class WeatherSnapshot(Schema):
     """72 hours; empty inland."""
     tides: list[Tide]
     """From the last event before today through the forecast horizon; empty inland."""
-    data_sources: DataSources

@@ -1,0 +1,113 @@
+from datetime import datetime
+from typing import NamedTuple
+
+from cachetools import LRUCache
+from pydantic import TypeAdapter
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sunisle.alerts.index import WarningIndex
+from sunisle.clock import TAIWAN_TIME
+from sunisle.context import Context
+from sunisle.errors import DataUnavailableError, OutsideCoverageError
+from sunisle.geography.cells import find_cell
+from sunisle.ingestion.models import FeedStatus
+from sunisle.weather.feeds import WEATHER_FEEDS, WeatherFeed
+from sunisle.weather.index import StoredRecord, WeatherIndex
+from sunisle.weather.models import SiteRecord
+from sunisle.weather.responses import CompressedJson, compress_json
+from sunisle.weather.schemas import ForecastPoint
+from sunisle.weather.sites import Location
+from sunisle.weather.snapshot import serialize_snapshot
+
+MAX_CACHE_BYTES = 48 * 1024 * 1024
+# Snapshots are computed for the start of a time slot, so one serves the whole slot.
+TIME_SLOT_SECONDS = 300
+# A reload yields to requests after each batch.
+RELOAD_BATCH_SIZE = 25
+
+FORECAST_POINTS_ADAPTER = TypeAdapter(list[ForecastPoint])
+
+
+class CachedSnapshot(NamedTuple):
+    # The index generation, the time slot and the hash of the warnings that it was built from.
+    version: tuple[int, int, int]
+    document: CompressedJson
+
+
+async def load_records(session: AsyncSession, feed: WeatherFeed) -> list[StoredRecord]:
+    rows = await session.stream(
+        select(SiteRecord.data, SiteRecord.received_at)
+        .where(SiteRecord.feed_id == feed.id)
+        .order_by(SiteRecord.site_id)
+    )
+    return [
+        StoredRecord(feed.indexed_type.model_validate_json(document), document, received_at)
+        async for batch in rows.partitions(RELOAD_BATCH_SIZE)
+        for document, received_at in batch
+    ]
+
+
+class WeatherService:
+    """Answers from memory. Only `reload` uses the database."""
+
+    def __init__(self, context: Context) -> None:
+        self._context = context
+        self._revisions: dict[str, int] = {}
+        self._records_by_feed: dict[str, list[StoredRecord]] = {}
+        self._index = WeatherIndex({})
+        self._generation = 0
+        self._forecast_points: CompressedJson | None = None
+        self._snapshots: LRUCache[tuple[float, float], CachedSnapshot] = LRUCache(
+            MAX_CACHE_BYTES, getsizeof=lambda snapshot: len(snapshot.document.body)
+        )
+
+    @property
+    def has_data(self) -> bool:
+        return self._index.last_received_at is not None
+
+    async def reload(self) -> None:
+        """Loads the feeds whose revision changed, then switches to the new index at once."""
+        records_by_feed = self._records_by_feed.copy()
+        async with self._context.database.async_sessions() as session:
+            rows = await session.execute(select(FeedStatus.feed_id, FeedStatus.revision))
+            revisions = dict(rows.tuples().all())
+            for feed in WEATHER_FEEDS:
+                if revisions.get(feed.id) != self._revisions.get(feed.id):
+                    records_by_feed[feed.id] = await load_records(session, feed)
+        self._revisions = revisions
+        self._records_by_feed = records_by_feed
+        self._index = WeatherIndex(records_by_feed)
+        self._generation += 1
+        self._forecast_points = None
+
+    def get_snapshot(self, lat: float, lon: float, warnings: WarningIndex) -> CompressedJson:
+        cell = find_cell(lat, lon)
+        if cell is None:
+            raise OutsideCoverageError
+        key = round(lat, 2), round(lon, 2)
+        now = self._context.clock()
+        alerts_json = warnings.serialize_active(now, cell.township_codes)
+        time_slot = int(now.timestamp()) // TIME_SLOT_SECONDS
+        version = self._generation, time_slot, hash(alerts_json)
+        snapshot = self._snapshots.get(key)
+        if snapshot is None or snapshot.version != version:
+            document = serialize_snapshot(
+                self._index,
+                Location(*key, cell),
+                datetime.fromtimestamp(time_slot * TIME_SLOT_SECONDS, TAIWAN_TIME),
+                alerts_json=alerts_json,
+                is_sample_data=self._context.is_sample_data,
+            )
+            snapshot = self._snapshots[key] = CachedSnapshot(version, compress_json(document))
+        return snapshot.document
+
+    def get_forecast_points(self) -> CompressedJson:
+        if self._forecast_points is None:
+            # An empty list would replace the copy that the app has cached.
+            if not self._index.forecast_points:
+                raise DataUnavailableError("No recreation forecast has been ingested yet")
+            self._forecast_points = compress_json(
+                FORECAST_POINTS_ADAPTER.dump_json(self._index.forecast_points)
+            )
+        return self._forecast_points
