@@ -19,7 +19,8 @@ RATE_LIMITED_PATH_PREFIXES = (
     "/articles",
     "/stations",
 )
-PUBLIC_PATH_PREFIXES = (*RATE_LIMITED_PATH_PREFIXES, "/media/", "/openapi.json")
+# /media sets its own CORS header.
+PUBLIC_PATH_PREFIXES = (*RATE_LIMITED_PATH_PREFIXES, "/openapi.json")
 
 RAW_API_KEY_HEADER = API_KEY_HEADER.lower().encode()
 # Sent with or without an Origin header, so that a cached response is valid for every caller.

@@ -5,6 +5,7 @@ from sunisle.access.setup import install_access_control
 from sunisle.accounts import login_pages, password_pages, registration_pages
 from sunisle.accounts.services import create_account_services
 from sunisle.accounts.settings import AccountSettings
+from sunisle.console import article_pages, feed_pages, station_pages
 from sunisle.context import Context
 from sunisle.portal import key_pages, start_pages
 from sunisle.website.setup import install_website
@@ -15,6 +16,9 @@ PAGE_ROUTERS = (
     login_pages.router,
     registration_pages.router,
     password_pages.router,
+    article_pages.router,
+    station_pages.router,
+    feed_pages.router,
 )
 
 

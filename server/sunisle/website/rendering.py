@@ -30,9 +30,12 @@ def create_language_helpers(language: Language) -> dict[str, Any]:
     locale = Locale.parse(language, sep="-")
     return {
         "language": language,
+        "column_suffix": "en" if language == Language.EN else "zh",
         "t": partial(translate, language),
         "format_date": lambda time: dates.format_date(to_taiwan_time(time), locale=locale),
-        "format_age": lambda age: dates.format_timedelta(-age, add_direction=True, locale=locale),
+        "format_age": lambda seconds: dates.format_timedelta(
+            -max(seconds, 1), add_direction=True, locale=locale
+        ),
     }
 
 

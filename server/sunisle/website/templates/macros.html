@@ -24,7 +24,7 @@
   {{ field(aria_invalid='true' if field.errors else 'false', aria_describedby=field.id ~ '-help' if has_help else false, **kwargs) }}
   {% if has_help %}
   <div id="{{ field.id }}-help">
-    {% if field.errors %}<p class="field-error">{{ t(field.errors[0], min=field.flags.minlength, max=field.flags.maxlength) }}</p>{% endif %}
+    {% if field.errors %}<p class="field-error">{{ t(field.errors[0], min=field.flags.minlength or field.flags.min, max=field.flags.maxlength or field.flags.max) }}</p>{% endif %}
     {% if hint %}<p class="field-hint">{{ hint }}</p>{% endif %}
   </div>
   {% endif %}
@@ -60,7 +60,7 @@
     <h1>{{ title }}</h1>
     <p class="secondary">{{ subtitle }}</p>
   </div>
-  {% if caller %}{{ caller() }}{% endif %}
+  {% if caller is defined %}{{ caller() }}{% endif %}
 </div>
 {%- endmacro %}
 
@@ -69,7 +69,7 @@
   <span class="icon-badge large">{{ icon(icon_name) }}</span>
   <h{{ heading_level }}>{{ title }}</h{{ heading_level }}>
   <p>{{ text }}</p>
-  {% if caller %}{{ caller() }}{% endif %}
+  {% if caller is defined %}{{ caller() }}{% endif %}
 </div>
 {%- endmacro %}
 

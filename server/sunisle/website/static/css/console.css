@@ -9,8 +9,7 @@
 .station-grid img { display: block; width: 100%; aspect-ratio: 16 / 10; object-fit: cover; }
 .station-grid .caption { padding: 14px 16px 16px; }
 
-.image-preview { display: block; width: 100%; aspect-ratio: 16 / 10; border-radius: 12px; object-fit: cover; }
-.image-preview.panorama { aspect-ratio: 2; }
+.image-preview { display: block; width: 100%; aspect-ratio: 2; border-radius: 12px; object-fit: cover; }
 .image-preview.empty { display: grid; place-items: center; background: color-mix(in srgb, var(--accent) 10%, transparent); color: var(--accent); }
 .image-preview.empty .icon { width: 48px; height: 48px; stroke-width: 1.2; }
 .field input[type='file'] { padding: 6px; border-style: dashed; color: var(--secondary-text); font-size: 0.875rem; cursor: pointer; }
@@ -28,11 +27,17 @@
 
 .entry { padding-top: 12px; border-top: 1px solid var(--divider); }
 .entry-fields { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 220px), 1fr)); gap: 12px 16px; }
-.add-entry { align-self: start; }
+.entry-fields.activities { grid-template-columns: repeat(auto-fit, minmax(min(100%, 380px), 1fr)); }
+.entry { gap: 4px; }
+.add-entry, .delete-record { align-self: start; }
+.remove-entry { align-self: end; }
+.checkbox { min-height: 44px; font-size: 0.875rem; cursor: pointer; }
+.checkbox input { width: 20px; height: 20px; margin: 0; accent-color: var(--accent); }
 
 .save-bar {
   position: sticky;
   bottom: 12px;
+  align-self: end;
   padding: 10px 12px;
   border: 1px solid var(--divider);
   border-radius: 34px;
