@@ -1,0 +1,18 @@
+import { observer } from 'mobx-react-lite';
+import { joinParts } from '../../i18n/formatter';
+import { Note } from '../Note';
+import { useCheckProblem } from './useCheckProblem';
+
+/** Says that warnings could not be checked; nothing otherwise. Once on each screen with badges. */
+export const WarningCheckNote = observer(function WarningCheckNote() {
+  const problem = useCheckProblem();
+  return (
+    problem && (
+      <Note
+        icon="help-circle-outline"
+        tone="moderate"
+        text={joinParts(problem.title, problem.detail)}
+      />
+    )
+  );
+});
