@@ -3,11 +3,11 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from starlette.middleware.gzip import GZipMiddleware
 
 from sunisle.access.openapi import document_access_control
 from sunisle.accounts.setup import install_accounts
 from sunisle.alerts.endpoints import router as alerts_router
+from sunisle.compression import CompressionMiddleware
 from sunisle.content.endpoints import router as content_router
 from sunisle.content.media import mount_media
 from sunisle.context import Context
@@ -18,9 +18,8 @@ from sunisle.medical.endpoints import router as medical_router
 from sunisle.monitoring.endpoints import router as monitoring_router
 from sunisle.monitoring.metrics import MetricsMiddleware
 from sunisle.push.endpoints import router as push_router
+from sunisle.weather.endpoints import PRECOMPRESSED_PATHS
 from sunisle.weather.endpoints import router as weather_router
-
-MAX_REQUEST_BODY_BYTES = 64 * 1024
 
 DESCRIPTION = """\
 Weather, marine data and warnings for any point in Taiwan, from the open data of the Central
@@ -46,7 +45,8 @@ def create_api() -> FastAPI:
         lifespan=close_database_on_shutdown,
         responses=describe_errors(InvalidRequestError),
         generate_unique_id_function=lambda route: route.name,
-        max_body_size=MAX_REQUEST_BODY_BYTES,
+        # OpenTelemetry spans would record query strings, which hold coordinates.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         # The portal serves the reference without a CDN.
         docs=None,
     )
@@ -69,7 +69,7 @@ def create_app(context: Context | None = None) -> FastAPI:
     app.state.context = context
     mount_media(app, context.settings.media_directory)
     # The middleware added last runs first.
-    app.add_middleware(GZipMiddleware, compresslevel=6)
+    app.add_middleware(CompressionMiddleware, precompressed_paths=PRECOMPRESSED_PATHS)
     install_accounts(app, context)
     app.add_middleware(MetricsMiddleware)
     return app

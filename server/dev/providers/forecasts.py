@@ -85,7 +85,7 @@ def build_week_elements(place: Place, now: datetime) -> Elements:
         samples = [simulate_weather(place, start + offset * HOUR) for offset in offsets]
         wettest = max(samples, key=lambda item: item.cloud_cover_percent)
         rain_chance = str(wettest.rain_chance) if index < RAIN_CHANCE_PERIOD_COUNT else "-"
-        values_by_name = {
+        values_by_name: dict[str, Json] = {
             "最高溫度": format_integer("MaxTemperature", max(item.temp_c for item in samples)),
             "最低溫度": format_integer("MinTemperature", min(item.temp_c for item in samples)),
             "最高體感溫度": format_integer(

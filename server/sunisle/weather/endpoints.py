@@ -3,6 +3,8 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from fastapi import APIRouter, FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from pydantic import BaseModel, ValidationError
 
 from sunisle.alerts.endpoints import get_warning_index
 from sunisle.dependencies import Latitude, Longitude, get_app_context
@@ -14,9 +16,37 @@ from sunisle.weather.responses import create_response
 from sunisle.weather.schemas import ForecastPoint, WeatherSnapshot
 from sunisle.weather.service import WeatherService
 
+PRECOMPRESSED_PATHS = frozenset({"/weather", "/forecast-points"})
 NOT_MODIFIED: dict[int | str, dict[str, Any]] = {
     304: {"description": "`If-None-Match` holds the current `ETag`"}
 }
+
+
+class WeatherQuery(BaseModel):
+    """Validated by the route itself: FastAPI's parameter handling costs more than a cache hit."""
+
+    lat: Latitude
+    lon: Longitude
+
+
+def parse_weather_query(request: Request) -> WeatherQuery:
+    try:
+        return WeatherQuery.model_validate(dict(request.query_params.items()))
+    except ValidationError as error:
+        raise RequestValidationError(error.errors()) from None
+
+
+def describe_weather_query() -> list[dict[str, Any]]:
+    return [
+        {
+            "name": name,
+            "in": "query",
+            "required": True,
+            "description": schema["description"],
+            "schema": schema,
+        }
+        for name, schema in WeatherQuery.model_json_schema()["properties"].items()
+    ]
 
 
 @asynccontextmanager
@@ -40,11 +70,13 @@ router = APIRouter(tags=["weather"], lifespan=keep_weather_loaded)
     "/weather",
     response_model=WeatherSnapshot,
     responses=NOT_MODIFIED | describe_errors(OutsideCoverageError, DataUnavailableError),
+    openapi_extra={"parameters": describe_weather_query()},
 )
-async def get_weather(request: Request, lat: Latitude, lon: Longitude) -> Response:
+async def get_weather(request: Request) -> Response:
     """Current conditions, forecasts, marine data and warnings for one 0.01° cell."""
+    query = parse_weather_query(request)
     warnings = get_warning_index(request.app)
-    snapshot = get_weather_service(request.app).get_snapshot(lat, lon, warnings)
+    snapshot = get_weather_service(request.app).get_snapshot(query.lat, query.lon, warnings)
     return create_response(request, snapshot)
 
 
