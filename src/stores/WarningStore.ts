@@ -1,5 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import {
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  runInAction,
+} from 'mobx';
 import {
   OVERDUE_KINDS_HEADER,
   parseOverdueKinds,

@@ -30,3 +30,7 @@ export function createWarning({
     ...overrides,
   };
 }
+
+export function flushPromises() {
+  return new Promise((resolve) => setImmediate(resolve));
+}

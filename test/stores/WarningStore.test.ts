@@ -1,0 +1,127 @@
+import { createFakeServices } from '../support/fakeServices';
+import { loadStores } from '../support/renderApp';
+import { NOW } from '../support/snapshots';
+import {
+  createWarning,
+  flushPromises,
+  getTimeAfterHours,
+} from '../support/warnings';
+
+const RAIN = createWarning();
+const TYPHOON = createWarning({ kind: 'typhoon', severity: 'warning' });
+const DAY_MS = 86_400_000;
+
+let services;
+
+async function refreshWith(body, headers) {
+  services.api.respond('/warnings', body, headers);
+  const { warnings } = await loadStores(services);
+  await warnings.refresh();
+  return warnings;
+}
+
+beforeEach(() => {
+  services = createFakeServices();
+});
+
+it('requests the nationwide list without coordinates', async () => {
+  await refreshWith([]);
+
+  expect(services.api.requests).toEqual([{ route: '/warnings' }]);
+});
+
+it('lists the most severe warning first', async () => {
+  const downpour = createWarning({ level: 3 });
+
+  const warnings = await refreshWith([RAIN, downpour, TYPHOON]);
+
+  expect(warnings.active).toEqual([TYPHOON, downpour, RAIN]);
+});
+
+it('hides an expired warning', async () => {
+  const warnings = await refreshWith([
+    createWarning({ expiresAt: getTimeAfterHours(0) }),
+  ]);
+
+  expect(warnings.active).toEqual([]);
+});
+
+it('finds warnings by kind', async () => {
+  const warnings = await refreshWith([RAIN, TYPHOON]);
+
+  expect(warnings.findActive({ kinds: ['heavy_rain'] })).toEqual([RAIN]);
+});
+
+it('skips a warning of an unknown kind and keeps the rest', async () => {
+  const warnings = await refreshWith([createWarning({ kind: 'fog' }), RAIN]);
+
+  expect(warnings.active).toEqual([RAIN]);
+});
+
+it('drops a warning that the server no longer lists', async () => {
+  await refreshWith([RAIN]);
+
+  expect((await refreshWith([])).active).toEqual([]);
+});
+
+it('keeps its warnings and check time through an offline restart', async () => {
+  await refreshWith([RAIN]);
+  services.api.isOffline = true;
+  services.device.time += 60_000;
+
+  const warnings = await refreshWith([]);
+
+  expect([warnings.active, warnings.checkedAt]).toEqual([[RAIN], NOW]);
+});
+
+it('reports a failed check when the reply is not a list', async () => {
+  const warnings = await refreshWith({ message: 'maintenance' });
+
+  expect(warnings.getCheck()).toEqual({ status: 'failed' });
+});
+
+it.each([
+  [undefined, { status: 'incomplete', overdueKinds: ['heat', 'marine'] }],
+  [['cold'], { status: 'checked' }],
+  [['heat'], { status: 'failed' }],
+])('reports overdue feeds for the kinds %j', async (kinds, expectedCheck) => {
+  const warnings = await refreshWith([], {
+    'x-overdue-warning-kinds': 'heat,marine',
+  });
+
+  expect(warnings.getCheck(kinds)).toEqual(expectedCheck);
+});
+
+it('keeps updates that were pushed while an older list was in flight', async () => {
+  let resolveList;
+  services.api.respond(
+    '/warnings',
+    () => new Promise((resolve) => (resolveList = resolve)),
+  );
+  const { warnings } = await loadStores(services);
+  const refresh = warnings.refresh();
+  await flushPromises();
+
+  await warnings.receiveUpdate({
+    warnings: [TYPHOON],
+    cancelledIds: [RAIN.id],
+  });
+  resolveList([RAIN]);
+  await refresh;
+
+  expect(warnings.active).toEqual([TYPHOON]);
+});
+
+it.each([
+  ['keeps a current warning on a phone a day fast', DAY_MS, 6, 1],
+  ['hides an expired warning on a phone a day slow', -DAY_MS, -0.5, 0],
+])('%s', async (_name, skewMs, expiryHours, expectedCount) => {
+  services.device.time = NOW + skewMs;
+
+  const warnings = await refreshWith(
+    [createWarning({ expiresAt: getTimeAfterHours(expiryHours) })],
+    { date: new Date(NOW).toUTCString() },
+  );
+
+  expect(warnings.active).toHaveLength(expectedCount);
+});
