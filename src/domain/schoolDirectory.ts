@@ -13,10 +13,19 @@ export type SchoolRow = [
 ];
 
 let cachedSchools: School[] | undefined;
+const cachedSchoolsByLevel: Partial<Record<SchoolLevel, School[]>> = {};
 
 export function getSchools(): readonly School[] {
   cachedSchools ??= loadRows().map(createSchool);
   return cachedSchools;
+}
+
+/** The same array for each call with a level, which lets the map keep its cluster index. */
+export function getSchoolsOfLevel(level: SchoolLevel): readonly School[] {
+  cachedSchoolsByLevel[level] ??= getSchools().filter(
+    (school) => school.level === level,
+  );
+  return cachedSchoolsByLevel[level];
 }
 
 export function getSchool(id: string): School | null {

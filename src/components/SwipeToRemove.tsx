@@ -1,0 +1,115 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
+
+const ACTION_WIDTH = 96;
+const DRAG_THRESHOLD = 12;
+/** How far ahead a release's velocity is projected, so that a flick counts. */
+const PROJECTION_SECONDS = 0.1;
+
+interface SwipeToRemoveProps {
+  /** Names the item, such as "Remove Longan Elementary". */
+  label: string;
+  onRemove: () => void;
+  children: ReactNode;
+}
+
+/** A swipe to the left reveals a Remove button. The screen must also offer removal without a gesture. */
+export function SwipeToRemove({
+  label,
+  onRemove,
+  children,
+}: SwipeToRemoveProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, textScale } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(0));
+  const [isOpen, setIsOpen] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
+  const actionWidth = ACTION_WIDTH * Math.sqrt(textScale);
+  const openOffset = -(actionWidth + SPACE.sm);
+  const startOffset = isOpen ? openOffset : 0;
+
+  function settle(shouldOpen: boolean): void {
+    setIsDragging(false);
+    setIsOpen(shouldOpen);
+    Animated.timing(offset, {
+      toValue: shouldOpen ? openOffset : 0,
+      duration: isMotionReduced ? 0 : 180,
+      useNativeDriver: true,
+    }).start();
+  }
+
+  const gesture = usePanGesture({
+    testID: `swipe-${label}`,
+    // While closed, a drag to the right is left to the system's back swipe.
+    activeOffsetX: isOpen ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : -DRAG_THRESHOLD,
+    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onActivate: () => setIsDragging(true),
+    onUpdate: ({ translationX }) =>
+      offset.setValue(Math.min(0, startOffset + translationX)),
+    onDeactivate: ({ translationX, velocityX }) =>
+      settle(
+        startOffset + translationX + velocityX * PROJECTION_SECONDS <
+          openOffset / 2,
+      ),
+  });
+
+  const opacity = offset.interpolate({
+    inputRange: [openOffset / 2, 0],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
+  const { text, background } = colors.tones.warning;
+  return (
+    <View>
+      <Animated.View
+        aria-hidden={!isOpen}
+        style={[styles.action, { width: actionWidth, opacity }]}
+      >
+        <SpringPressable
+          aria-label={label}
+          focusable={isOpen}
+          onPress={onRemove}
+          style={[styles.button, { backgroundColor: background }]}
+        >
+          <Icon name="trash-can-outline" size={24} color={text} />
+          <AppText variant="label" color={text}>
+            {t('common.remove')}
+          </AppText>
+        </SpringPressable>
+      </Animated.View>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          {children}
+          {(isOpen || isDragging) && (
+            <Pressable
+              role="button"
+              aria-label={t('common.cancel')}
+              onPress={() => settle(false)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.card,
+  },
+});
