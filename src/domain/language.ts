@@ -9,3 +9,9 @@ export function selectLanguage(languageTags: readonly string[]): Language {
   const supportedTag = languageTags.find((tag) => /^(zh|en)\b/i.test(tag));
   return supportedTag?.toLowerCase().startsWith('zh') ? 'zh-TW' : 'en';
 }
+
+/** Each in its own language, so that a reader of only that one can find it. */
+export const LANGUAGE_NAMES: LocalizedText = {
+  'zh-TW': '繁體中文',
+  en: 'English',
+};

@@ -49,11 +49,11 @@ export class PlaceStore {
     return location;
   }
 
-  /** Makes the home place follow the phone, asking for permission if needed. */
-  async followDevice(): Promise<DeviceLocation> {
-    const location = await this.locateDevice({ shouldPrompt: true });
-    await this.saveDeviceLocation(location);
-    return location;
+  /** Makes the home place follow the phone, asking for permission if needed. False if it could not. */
+  async followDevice(): Promise<boolean> {
+    return this.saveDeviceLocation(
+      await this.locateDevice({ shouldPrompt: true }),
+    );
   }
 
   /** Moves a home place that follows the phone to where the phone is now. */
@@ -77,14 +77,15 @@ export class PlaceStore {
     });
   }
 
-  private async saveDeviceLocation(location: DeviceLocation): Promise<void> {
-    if (location.status === 'located') {
-      await this.collection.save(RECORD_ID, {
-        source: 'device',
-        ...location.position,
-        townshipCode: location.township.code,
-      });
+  private async saveDeviceLocation(location: DeviceLocation): Promise<boolean> {
+    if (location.status !== 'located') {
+      return false;
     }
+    return this.collection.save(RECORD_ID, {
+      source: 'device',
+      ...location.position,
+      townshipCode: location.township.code,
+    });
   }
 
   private async readDeviceLocation(

@@ -112,7 +112,7 @@ export class RootStore {
     try {
       await clearAllRecords(this.services.storage);
     } catch {
-      this.toasts.showError(this.i18n.t('settings.clearFailed'));
+      this.toasts.showError(this.i18n.t('settings.clear.failed'));
       return;
     }
     this.remoteCaches.forEach((cache) => cache.clearMemory());

@@ -1,1 +1,17 @@
-export const home = {};
+export const home = {
+  changePlace: '{{name}}. Change place',
+  highAndLow: 'H {{high}} L {{low}}',
+  weekForecast: '7-day forecast',
+  noForecast: 'No forecast is available for this place right now.',
+  airQuality: 'Air quality',
+  peakUv: 'peak {{uv}} today',
+  recentRain: '{{amount}} mm of rain in the past hour',
+  sunrise: 'Sunrise',
+  sunset: 'Sunset {{time}}',
+  sources: {
+    observed: 'Observed at {{source}}',
+    substituted: 'No station nearby: the temperature is this hour’s forecast',
+    forecast: 'Forecast for {{name}}, from {{time}}',
+    air: 'Air quality: {{name}}, Ministry of Environment',
+  },
+};

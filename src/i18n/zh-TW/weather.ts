@@ -10,7 +10,7 @@ export const weather: typeof english = {
   humidity: '濕度',
   moon: '月相',
   source: '資料來源：交通部中央氣象署',
-  sampleData: '範例資料 Sample data',
+  sampleData: '範例資料',
   conditions: {
     clear: '晴',
     mostly_clear: '晴時多雲',

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { PlaceChoice } from '../../components/PlaceChoice';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function PlacePickerScreen(): ReactElement {
-  return <Screen title="PlacePicker">{null}</Screen>;
+export function PlacePickerScreen({
+  navigation,
+}: ScreenProps<'PlacePicker'>): ReactElement {
+  return <PlaceChoice onChosen={() => navigation.popTo('Home')} />;
 }

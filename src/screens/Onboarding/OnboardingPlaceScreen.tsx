@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { PlaceChoice } from '../../components/PlaceChoice';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function OnboardingPlaceScreen(): ReactElement {
-  return <Screen title="OnboardingPlace">{null}</Screen>;
+export function OnboardingPlaceScreen({
+  navigation,
+}: ScreenProps<'OnboardingPlace'>): ReactElement {
+  return (
+    <PlaceChoice
+      onChosen={() => navigation.navigate('OnboardingNotifications')}
+    />
+  );
 }
