@@ -37,6 +37,8 @@ function NativeMarker({ marker }: { marker: MapMarker }) {
       anchor={anchor}
       // Apple Maps ignores `anchor` and takes an offset from the centre in points.
       centerOffset={{ x: 0, y: (0.5 - anchor.y) * height }}
+      // Both providers order markers by latitude, which can hide the selected pin.
+      zIndex={marker.anchor === 'bottom' ? 1 : 0}
       accessible
       accessibilityRole={marker.onPress ? 'button' : 'image'}
       accessibilityLabel={marker.accessibilityLabel}
@@ -60,6 +62,7 @@ export function NativeMapView({
   markers,
   isDark,
   accessibilityLabel,
+  bottomInset = 0,
   onRegionChange,
   onPress,
   style,
@@ -91,6 +94,7 @@ export function NativeMapView({
       style={style}
       accessibilityLabel={accessibilityLabel}
       initialRegion={toNativeRegion(initialRegion)}
+      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       // A region has no heading or tilt, and clustering works from the region.
       rotateEnabled={false}

@@ -52,6 +52,10 @@ it('opens at the initial region', () => {
   expect(renderMap({})).toHaveProp('initialRegion', NATIVE_REGION);
 });
 
+it("keeps the provider's logo above a covering panel", () => {
+  expect(renderMap({ bottomInset: 24 }).props.mapPadding.bottom).toBe(24);
+});
+
 it('reports the region after a gesture', () => {
   const onRegionChange = jest.fn();
 

@@ -1,26 +1,21 @@
-import { TurboModuleRegistry } from 'react-native';
+import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
+import { shareService } from '../../src/native/share';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
-// react-native-share's JavaScript, which decides what a dismissal means, runs for real.
-const openNativeSheet = jest.fn();
-jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValue({
-  getConstants: () => ({}),
-  open: openNativeSheet,
-} as never);
-const { shareService } = require('../../src/native/share');
-
+const openShareSheet = Share.open as jest.Mock;
 const TIP = { title: 'Heat', message: 'Drink water.' };
 
 beforeEach(() => {
-  openNativeSheet.mockResolvedValue({ success: true });
+  openShareSheet.mockResolvedValue({ success: true });
 });
 
 it('shares text without an attachment', async () => {
   await shareService.openSheet(TIP);
 
-  expect(openNativeSheet).toHaveBeenLastCalledWith({
+  expect(openShareSheet).toHaveBeenLastCalledWith({
     title: 'Heat',
     subject: 'Heat',
     message: 'Drink water.',
@@ -34,20 +29,24 @@ it('attaches the captured image', async () => {
 
   await shareService.openSheet({ ...TIP, imageUri });
 
-  expect(openNativeSheet.mock.lastCall[0]).toMatchObject({
-    urls: ['file:///cache/card.png'],
+  expect(openShareSheet.mock.lastCall[0]).toMatchObject({
+    url: 'file:///cache/card.png',
     type: 'image/png',
   });
 });
 
 it('resolves when the sheet is dismissed', async () => {
-  openNativeSheet.mockResolvedValue({ success: false });
+  openShareSheet.mockImplementation(async ({ failOnCancel = true }) => {
+    if (failOnCancel) {
+      throw new Error('User did not share');
+    }
+  });
 
   await expect(shareService.openSheet(TIP)).resolves.toBeUndefined();
 });
 
 it('rejects when the sheet cannot open', async () => {
-  openNativeSheet.mockRejectedValue(new Error('not_available'));
+  openShareSheet.mockRejectedValue(new Error('not_available'));
 
   await expect(shareService.openSheet(TIP)).rejects.toThrow('not_available');
 });
