@@ -5,30 +5,13 @@ import {
 } from './healthProfile';
 import { classifyRisk, getRiskRank, type RiskLevel } from './healthRisk';
 import { addDays, getTaiwanDate, getTaiwanWallClock } from './taiwanTime';
+import { findDay, type WeatherSnapshot } from './weather';
 
-export const OUTLOOK_DAY_COUNT = 3;
+const OUTLOOK_DAY_COUNT = 3;
+const PERIODS = ['now', 'today', 'tomorrow'] as const;
 
 /** From this hour on, the day's peak of heat and UV has passed. */
 const DAYTIME_END_HOUR = 16;
-
-interface DailyWeather {
-  date: string;
-  minTempC: number | null;
-  maxTempC: number | null;
-  maxFeelsLikeC: number | null;
-  uv: number | null;
-  aqi: number | null;
-}
-
-/** The fields of a WeatherSnapshot that the health rules read. */
-export interface HealthWeather {
-  fetchedAt: string;
-  tempC: number | null;
-  feelsLikeC: number | null;
-  uv: number | null;
-  aqi: number | null;
-  daily: readonly DailyWeather[];
-}
 
 export interface Risk {
   level: RiskLevel;
@@ -43,13 +26,13 @@ export interface ConcernOutlook {
   days: { date: string; risk: Risk | null }[];
 }
 
-export interface UpcomingRisk extends Risk {
+export interface PeriodRisk extends Risk {
   concern: HealthConcern;
-  period: 'now' | 'today' | 'tomorrow';
+  period: (typeof PERIODS)[number];
 }
 
 export function buildHealthOutlook(
-  weather: HealthWeather,
+  weather: WeatherSnapshot,
   { concerns, ageGroup }: HealthPreferences,
   now: number,
 ): ConcernOutlook[] {
@@ -75,43 +58,72 @@ export function buildHealthOutlook(
   );
 }
 
-/**
- * Each concern's worst risk from now through tomorrow, if it is above low.
- * The highest level comes first, then the earliest.
- */
+/** The risk that a tip should address: now, unless the rest of today is worse. */
+export function selectAdviceRisk(
+  outlook: ConcernOutlook,
+  now: number,
+): PeriodRisk | null {
+  const risks = listPeriodRisks(outlook, now);
+  return (
+    sortByUrgency(risks.filter(({ period }) => period !== 'tomorrow'))[0] ??
+    null
+  );
+}
+
+/** The concerns with the most urgent advice first, and those without data last. */
+export function sortOutlook(
+  outlook: readonly ConcernOutlook[],
+  now: number,
+): ConcernOutlook[] {
+  const getRank = (concernOutlook: ConcernOutlook) => {
+    const risk = selectAdviceRisk(concernOutlook, now);
+    return risk ? getRiskRank(risk.level) : -1;
+  };
+  return [...outlook].sort((first, second) => getRank(second) - getRank(first));
+}
+
+/** Each concern's worst risk from now through tomorrow, if it is above low; most urgent first. */
 export function listUpcomingRisks(
   outlook: readonly ConcernOutlook[],
   now: number,
-): UpcomingRisk[] {
-  const hasDaytimeEnded = getTaiwanWallClock(now).hour() >= DAYTIME_END_HOUR;
-  const listRisks = (
-    period: UpcomingRisk['period'],
-    getRisk: (concernOutlook: ConcernOutlook) => Risk | null | undefined,
-  ) =>
-    outlook.flatMap((concernOutlook) => {
-      const risk = getRisk(concernOutlook);
-      return risk ? [{ ...risk, concern: concernOutlook.concern, period }] : [];
-    });
+): PeriodRisk[] {
+  const worstRisks = outlook.flatMap((concernOutlook) =>
+    sortByUrgency(listPeriodRisks(concernOutlook, now)).slice(0, 1),
+  );
+  return sortByUrgency(worstRisks.filter(({ level }) => level !== 'low'));
+}
 
-  const risks = [
-    ...listRisks('now', ({ concern, current }) =>
-      concern === 'swing' ? null : current,
-    ),
-    ...listRisks('today', ({ concern, days }) =>
-      hasDaytimeEnded && concern !== 'cold' ? null : days[0]?.risk,
-    ),
-    ...listRisks('tomorrow', ({ days }) => days[1]?.risk),
-  ]
-    .filter(({ level }) => level !== 'low')
-    .sort((a, b) => getRiskRank(b.level) - getRiskRank(a.level));
-  return risks.filter(
-    (risk) => risk === risks.find(({ concern }) => concern === risk.concern),
+function listPeriodRisks(
+  { concern, current, days }: ConcernOutlook,
+  now: number,
+): PeriodRisk[] {
+  const hasPeakPassed =
+    (concern === 'heat' || concern === 'uv') &&
+    getTaiwanWallClock(now).hour() >= DAYTIME_END_HOUR;
+  const riskByPeriod = {
+    // A swing belongs to a whole day.
+    now: concern === 'swing' ? null : current,
+    today: hasPeakPassed ? null : days[0]?.risk,
+    tomorrow: days[1]?.risk,
+  };
+  return PERIODS.flatMap((period) => {
+    const risk = riskByPeriod[period];
+    return risk ? [{ ...risk, concern, period }] : [];
+  });
+}
+
+/** The highest level first, then the earliest period. */
+function sortByUrgency(risks: readonly PeriodRisk[]): PeriodRisk[] {
+  return [...risks].sort(
+    (first, second) =>
+      getRiskRank(second.level) - getRiskRank(first.level) ||
+      PERIODS.indexOf(first.period) - PERIODS.indexOf(second.period),
   );
 }
 
 function getCurrentValue(
   concern: HealthConcern,
-  weather: HealthWeather,
+  weather: WeatherSnapshot,
   today: string,
 ): number | null {
   switch (concern) {
@@ -131,7 +143,7 @@ function getCurrentValue(
 /** An observation beyond the forecast counts, so a day is never milder than its "now". */
 function getDayValue(
   concern: HealthConcern,
-  weather: HealthWeather,
+  weather: WeatherSnapshot,
   date: string,
 ): number | null {
   const forecastValue = getForecastValue(concern, weather, date);
@@ -148,10 +160,10 @@ function getDayValue(
 
 function getForecastValue(
   concern: HealthConcern,
-  weather: HealthWeather,
+  weather: WeatherSnapshot,
   date: string,
 ): number | null {
-  const day = weather.daily.find((candidate) => candidate.date === date);
+  const day = findDay(weather, date);
   if (!day) {
     return null;
   }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const HEALTH_CONCERNS = ['heat', 'cold', 'uv', 'air', 'swing'] as const;
 
 export type HealthConcern = (typeof HEALTH_CONCERNS)[number];
@@ -6,10 +8,12 @@ export const AGE_GROUPS = ['child', 'adult', 'senior'] as const;
 
 export type AgeGroup = (typeof AGE_GROUPS)[number];
 
-export interface HealthPreferences {
-  concerns: HealthConcern[];
-  ageGroup: AgeGroup;
-}
+export const healthPreferencesSchema = z.object({
+  concerns: z.array(z.enum(HEALTH_CONCERNS)).min(1),
+  ageGroup: z.enum(AGE_GROUPS),
+});
+
+export type HealthPreferences = z.infer<typeof healthPreferencesSchema>;
 
 export interface HealthProfile extends HealthPreferences {
   id: string;

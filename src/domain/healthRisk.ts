@@ -21,6 +21,15 @@ const THRESHOLDS: Record<HealthConcern, Thresholds> = {
 
 const SENIOR_COLD_THRESHOLDS: Thresholds = { moderate: 18, high: 14 };
 
+export function getThresholds(
+  concern: HealthConcern,
+  ageGroup: AgeGroup,
+): Thresholds {
+  return concern === 'cold' && ageGroup === 'senior'
+    ? SENIOR_COLD_THRESHOLDS
+    : THRESHOLDS[concern];
+}
+
 /**
  * `value` is the feels-like temperature (heat), the temperature (cold) or the
  * daily range (swing) in °C, the UV index or the AQI. It is rounded first, so
@@ -31,10 +40,7 @@ export function classifyRisk(
   value: number,
   ageGroup: AgeGroup,
 ): RiskLevel {
-  const thresholds =
-    concern === 'cold' && ageGroup === 'senior'
-      ? SENIOR_COLD_THRESHOLDS
-      : THRESHOLDS[concern];
+  const thresholds = getThresholds(concern, ageGroup);
   const roundedValue = Math.round(value);
   const hasReached = (threshold: number) =>
     concern === 'cold' ? roundedValue <= threshold : roundedValue >= threshold;

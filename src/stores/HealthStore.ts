@@ -1,7 +1,39 @@
+import {
+  DEFAULT_HEALTH_PREFERENCES,
+  type HealthPreferences,
+  type HealthProfile,
+} from '../domain/healthProfile';
+import { HEALTH_PROFILE_FORMAT } from '../storage/formats/healthProfile';
 import type { RootStore } from './RootStore';
+import { StoredCollection } from './StoredCollection';
+
+const RECORD_ID = 'current';
 
 export class HealthStore {
-  constructor(private readonly root: RootStore) {}
+  private readonly collection: StoredCollection<HealthProfile>;
 
-  async load(): Promise<void> {}
+  constructor(private readonly root: RootStore) {
+    this.collection = new StoredCollection(root, HEALTH_PROFILE_FORMAT);
+  }
+
+  /** Null until the user saves one. */
+  get profile(): HealthProfile | null {
+    return this.collection.get(RECORD_ID);
+  }
+
+  get preferences(): HealthPreferences {
+    return this.profile ?? DEFAULT_HEALTH_PREFERENCES;
+  }
+
+  load(): Promise<void> {
+    return this.collection.load();
+  }
+
+  saveProfile(preferences: HealthPreferences): Promise<boolean> {
+    return this.collection.save(RECORD_ID, {
+      ...preferences,
+      id: RECORD_ID,
+      updatedAt: new Date(this.root.clock.getTime()).toISOString(),
+    });
+  }
 }

@@ -1,22 +1,18 @@
 import {
   buildHealthOutlook,
   listUpcomingRisks,
-  type HealthWeather,
+  selectAdviceRisk,
+  sortOutlook,
 } from '../../src/domain/healthOutlook';
 import {
   DEFAULT_HEALTH_PREFERENCES,
   type HealthConcern,
 } from '../../src/domain/healthProfile';
 
-type Day = Partial<HealthWeather['daily'][number]>;
-
 const MORNING = Date.parse('2027-07-01T08:00:00+08:00');
 const EVENING = Date.parse('2027-07-01T19:00:00+08:00');
 
-function buildWeather(
-  current: Partial<HealthWeather> = {},
-  days: Day[] = [],
-): HealthWeather {
+function buildWeather(current = {}, days = []) {
   return {
     fetchedAt: '2027-07-01T07:50:00+08:00',
     tempC: 24,
@@ -36,11 +32,7 @@ function buildWeather(
   };
 }
 
-function getOutlook(
-  concern: HealthConcern,
-  weather: HealthWeather,
-  now = MORNING,
-) {
+function getOutlook(concern: HealthConcern, weather, now = MORNING) {
   return buildHealthOutlook(
     weather,
     { concerns: [concern], ageGroup: 'adult' },
@@ -48,7 +40,7 @@ function getOutlook(
   )[0]!;
 }
 
-function listRisks(weather: HealthWeather, now = MORNING) {
+function listRisks(weather, now = MORNING) {
   return listUpcomingRisks(
     buildHealthOutlook(weather, DEFAULT_HEALTH_PREFERENCES, now),
     now,
@@ -161,5 +153,51 @@ describe('listUpcomingRisks', () => {
     const weather = buildWeather({}, [{ minTempC: 9, maxTempC: 12 }]);
 
     expect(listRisks(weather, EVENING)).toEqual(['cold today']);
+  });
+});
+
+describe('selectAdviceRisk', () => {
+  it("addresses today's high UV while the morning is still low", () => {
+    const outlook = getOutlook('uv', buildWeather({}, [{ uv: 9 }]));
+
+    expect(selectAdviceRisk(outlook, MORNING)).toMatchObject({
+      level: 'high',
+      period: 'today',
+    });
+  });
+
+  it('addresses the current UV in the evening', () => {
+    const outlook = getOutlook('uv', buildWeather({}, [{ uv: 9 }, { uv: 9 }]));
+
+    expect(selectAdviceRisk(outlook, EVENING)).toMatchObject({
+      level: 'low',
+      period: 'now',
+    });
+  });
+
+  it('gives no advice without a value', () => {
+    const outlook = getOutlook(
+      'air',
+      buildWeather({ aqi: null }, [{ aqi: null }]),
+    );
+
+    expect(selectAdviceRisk(outlook, MORNING)).toBeNull();
+  });
+});
+
+describe('sortOutlook', () => {
+  it('puts the highest risk first and missing data last', () => {
+    const weather = buildWeather({ aqi: 120, feelsLikeC: null }, [
+      { maxFeelsLikeC: null, uv: 5 },
+    ]);
+    const outlook = buildHealthOutlook(
+      weather,
+      DEFAULT_HEALTH_PREFERENCES,
+      MORNING,
+    );
+
+    expect(sortOutlook(outlook, MORNING).map(({ concern }) => concern)).toEqual(
+      ['air', 'uv', 'cold', 'swing', 'heat'],
+    );
   });
 });

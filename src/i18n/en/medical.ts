@@ -1,1 +1,28 @@
-export const medical = {};
+export const medical = {
+  title: 'Medical map',
+  categories: {
+    hospital: 'Hospital',
+    clinic: 'Clinic',
+    dental: 'Dental',
+    traditional: 'Chinese medicine',
+  },
+  chooseDistrict: 'Choose a district',
+  changeDistrict: 'Change district, now {{place}}',
+  nearYou: 'Near you',
+  homeDistrict: 'Your place on Home',
+  count: '{{total}} within {{radius}}',
+  showAll: 'Show all',
+  selected_one: 'On the map',
+  selected_other: '{{count}} at this address',
+  call: 'Call {{name}}',
+  noPhone: 'No phone listed',
+  emergency: 'Emergency: call 119',
+  empty: 'None within {{radius}}',
+  emptyText: 'Search farther, or turn on more types above.',
+  emptyAtLimitText: 'Try another district, or turn on more types above.',
+  widen: 'Search within {{radius}}',
+  noCategory: 'Nothing selected',
+  noCategoryText: 'Turn on at least one type above.',
+  source:
+    'Call ahead to check opening hours. Distances are in a straight line. Source: National Health Insurance Administration.',
+};

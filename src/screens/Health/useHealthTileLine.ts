@@ -1,3 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import {
+  buildHealthOutlook,
+  listUpcomingRisks,
+} from '../../domain/healthOutlook';
+import { isSnapshotStale } from '../../domain/weather';
+import { useSnapshot } from '../../hooks/useRemote';
+import { useStores } from '../../hooks/useStores';
+import { getRemoteData } from '../../stores/RemoteCache';
+import { useHealthFormatter } from './useHealthFormatter';
+
 export function useHealthTileLine(): string {
-  return '';
+  const { t } = useTranslation();
+  const { clock, health, place } = useStores();
+  const { formatValue } = useHealthFormatter();
+  const snapshot = getRemoteData(useSnapshot(place.current));
+  if (!snapshot || isSnapshotStale(snapshot, clock.now)) {
+    return t('health.tile.idle');
+  }
+
+  const outlook = buildHealthOutlook(snapshot, health.preferences, clock.now);
+  const [risk] = listUpcomingRisks(outlook, clock.now);
+  if (!risk) {
+    const isComplete = outlook.every(
+      ({ days }) => days[0]?.risk && days[1]?.risk,
+    );
+    return t(isComplete ? 'health.tile.allLow' : 'health.tile.allKnownLow');
+  }
+  const { concern, period, value } = risk;
+  const summary = t(`health.tile.${period}`, {
+    risk: t(`health.tile.risks.${concern}`, {
+      value: formatValue(concern, value),
+    }),
+  });
+  return `${summary}\n${t(`health.tile.actions.${concern}`)}`;
 }

@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import {
+  buildHealthOutlook,
+  listUpcomingRisks,
+  selectAdviceRisk,
+  type PeriodRisk,
+} from '../../domain/healthOutlook';
+import {
+  HEALTH_CONCERNS,
+  type AgeGroup,
+  type HealthConcern,
+} from '../../domain/healthProfile';
+import type { RiskLevel } from '../../domain/healthRisk';
+import { getTaiwanDate } from '../../domain/taiwanTime';
+import type { WeatherSnapshot } from '../../domain/weather';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useStores } from '../../hooks/useStores';
+import { joinParts } from '../../i18n/formatter';
+import { useHealthFormatter } from './useHealthFormatter';
+
+const MAX_REMINDER_RISK_COUNT = 3;
+
+export type ShareDraft = { placeName: string; ageGroup: AgeGroup } & (
+  | { mode: 'tip'; concern: HealthConcern }
+  | { mode: 'reminder'; recipientName: string; note: string }
+);
+
+export interface HealthShareContent {
+  title: string;
+  subtitle: string;
+  note: string;
+  items: {
+    concern: HealthConcern;
+    level: RiskLevel;
+    detail: string;
+    tip: string;
+  }[];
+  footnote: string;
+  /** The same content as plain text. */
+  message: string;
+}
+
+/** Null when `snapshot` holds no value for the draft. The caller must be an `observer`. */
+export function useShareContent(
+  draft: ShareDraft,
+  snapshot: WeatherSnapshot | null,
+): HealthShareContent | null {
+  const { t } = useTranslation();
+  const { now } = useStores().clock;
+  const { formatAttribution, formatLongDate, formatUpdated } = useFormatter();
+  const { describeValue, formatLevel, formatTip } = useHealthFormatter();
+  const risks = snapshot && selectRisks(draft, snapshot, now);
+  if (!snapshot || !risks) {
+    return null;
+  }
+
+  const name = draft.mode === 'reminder' ? draft.recipientName.trim() : '';
+  const title = name
+    ? t('health.share.reminderTitleWithName', { name })
+    : t(`health.share.${draft.mode}Title`);
+  const subtitle = joinParts(
+    draft.placeName,
+    formatLongDate(getTaiwanDate(now)),
+  );
+  const note = draft.mode === 'reminder' ? draft.note.trim() : '';
+  const items = risks.map((risk) => ({
+    ...risk,
+    detail: joinParts(
+      t(`common.time.${risk.period}`),
+      describeValue(risk.concern, risk.value),
+    ),
+    tip: formatTip(risk, draft.ageGroup),
+  }));
+  const footnote = joinParts(
+    formatUpdated(snapshot.fetchedAt, now),
+    formatAttribution(snapshot),
+  );
+  const itemTexts = items.map(
+    ({ concern, level, detail, tip }) =>
+      `${joinParts(t(`health.concerns.${concern}`), formatLevel(level), detail)}\n${tip}`,
+  );
+  const paragraphs = [
+    `${title}\n${subtitle}`,
+    note,
+    ...(items.length > 0 ? itemTexts : [t('health.share.noRisk')]),
+    joinParts(t('common.appName'), footnote),
+  ];
+  return {
+    title,
+    subtitle,
+    note,
+    items,
+    footnote,
+    message: paragraphs.filter(Boolean).join('\n\n'),
+  };
+}
+
+function selectRisks(
+  draft: ShareDraft,
+  snapshot: WeatherSnapshot,
+  now: number,
+): PeriodRisk[] | null {
+  const concerns =
+    draft.mode === 'tip' ? [draft.concern] : [...HEALTH_CONCERNS];
+  const outlook = buildHealthOutlook(
+    snapshot,
+    { concerns, ageGroup: draft.ageGroup },
+    now,
+  );
+  const adviceRisks = outlook.flatMap(
+    (concernOutlook) => selectAdviceRisk(concernOutlook, now) ?? [],
+  );
+  if (adviceRisks.length === 0) {
+    return null;
+  }
+  return draft.mode === 'tip'
+    ? adviceRisks
+    : listUpcomingRisks(outlook, now).slice(0, MAX_REMINDER_RISK_COUNT);
+}

@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../support/fakeServices';
+import { loadOnboardedStores, renderApp } from '../support/renderApp';
+
+it('acceptance check 8: Location denied', async () => {
+  const services = createFakeServices();
+  services.location.permission = 'blocked';
+
+  await renderApp(await loadOnboardedStores(services), 'MedicalMap');
+
+  expect(screen.getByText('Choose a district')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Xinyi, Taipei' }),
+  ).toBeOnTheScreen();
+  expect(services.api.getRequests('/medical')).toEqual([]);
+});

@@ -1,0 +1,104 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../../support/fakeServices';
+import {
+  flushUpdates,
+  loadOnboardedStores,
+  renderApp,
+} from '../../support/renderApp';
+import { createDays, createSnapshot } from '../../support/snapshots';
+
+async function openShare(weather = {}, settings = {}) {
+  const services = createFakeServices();
+  services.api.respond('/weather', createSnapshot(weather));
+  const stores = await loadOnboardedStores(services);
+  await stores.settings.update(settings);
+  await renderApp(stores, 'HealthShare');
+  return services;
+}
+
+async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+async function shareCard({ share }) {
+  await press('button', 'Share card');
+  await waitFor(() => expect(share.openSheet).toHaveBeenCalled());
+  return share.openSheet.mock.calls[0][0];
+}
+
+describe('Health share', () => {
+  it('shares the most urgent tip as text', async () => {
+    const services = await openShare({ uv: 6 });
+
+    expect((await shareCard(services)).message).toBe(
+      "Health tip\nDa'an, Taipei · Wed 14 July\n\n" +
+        'UV · Moderate · Now · Index 6\nWear a hat and sunscreen outdoors, even under cloud.\n\n' +
+        'Sunisle · Updated 09:35 · Source: Central Weather Administration',
+    );
+  });
+
+  it('draws the chosen topic on the image', async () => {
+    const services = await openShare({ uv: 6 });
+
+    await press('radio', 'Air pollution');
+
+    expect((await shareCard(services)).imageUri).toContain('Now · AQI 38');
+  });
+
+  it('addresses a reminder to the relative, with the note', async () => {
+    const services = await openShare();
+
+    await press('tab', 'Care reminder');
+    fireEvent.changeText(
+      screen.getByLabelText('Their name (optional)'),
+      ' 阿嬤 ',
+    );
+    fireEvent.changeText(
+      screen.getByLabelText('Your message (optional)'),
+      '<b>週末回去看你</b>',
+    );
+
+    expect((await shareCard(services)).imageUri).toMatch(
+      /Take care, 阿嬤\|.*\|<b>週末回去看你<\/b>\|/,
+    );
+  });
+
+  it("rates a reminder for the relative's age group, in the chosen unit", async () => {
+    const services = await openShare(
+      { tempC: 13 },
+      { temperatureUnit: 'fahrenheit' },
+    );
+
+    await press('tab', 'Care reminder');
+
+    expect((await shareCard(services)).message).toContain(
+      'Cold stress · High · Now · Temperature 55°\nKeep the room at 68°F',
+    );
+  });
+
+  it("uses the weather of the relative's district", async () => {
+    const services = await openShare();
+    services.api.respond('/weather', createSnapshot({ aqi: 130 }));
+
+    await press('tab', 'Care reminder');
+    await press('button', "Da'an, Taipei");
+    fireEvent.changeText(
+      screen.getByLabelText('Search by district or county'),
+      '左營',
+    );
+    await press('button', 'Zuoying, Kaohsiung');
+
+    expect((await shareCard(services)).message).toMatch(
+      /Zuoying, Kaohsiung[^]*AQI 130/,
+    );
+  });
+
+  it('cannot share a topic without data', async () => {
+    await openShare({ aqi: null, daily: createDays({ aqi: null }) });
+
+    await press('radio', 'Air pollution');
+
+    expect(screen.getByRole('button', { name: 'Share card' })).toBeDisabled();
+  });
+});
