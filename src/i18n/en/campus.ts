@@ -88,8 +88,6 @@ export const campus = {
   alerts: {
     title: 'Warning alerts',
     subtitle: 'Heavy rain, earthquakes and more',
-    notAllowed: "Notifications are off for Sunisle, so alerts can't reach you.",
-    allow: 'Allow notifications',
   },
   detail: {
     approximate:

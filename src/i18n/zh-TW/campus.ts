@@ -85,8 +85,6 @@ export const campus: typeof english = {
   alerts: {
     title: '警特報通知',
     subtitle: '大雨、地震、颱風等',
-    notAllowed: '尚未允許晴嶼傳送通知，因此收不到警特報。',
-    allow: '允許通知',
   },
   detail: {
     approximate: '名錄沒有這所學校的確切位置，顯示的是所在行政區的天氣。',

@@ -5,6 +5,7 @@ import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { NotificationPermissionNote } from '../../components/NotificationPermissionNote';
 import { ListScreen } from '../../components/Screen';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WarningCheckNote } from '../../components/warnings/WarningCheckNote';
@@ -14,7 +15,6 @@ import { useRefresh } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeContext';
-import { NotificationPermissionNote } from './NotificationPermissionNote';
 import { SchoolCard } from './SchoolCard';
 import { LEVEL_ICONS, formatSchoolTownship } from './schoolLabels';
 

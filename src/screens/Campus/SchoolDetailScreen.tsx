@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ToggleRow } from '../../components/ListRow';
 import { Note } from '../../components/Note';
+import { NotificationPermissionNote } from '../../components/NotificationPermissionNote';
 import { Screen } from '../../components/Screen';
 import { WarningList } from '../../components/warnings/WarningList';
 import { SnapshotView } from '../../components/weather/SnapshotView';
@@ -18,7 +19,6 @@ import { useStores } from '../../hooks/useStores';
 import { joinParts } from '../../i18n/formatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { getRemoteData } from '../../stores/RemoteCache';
-import { NotificationPermissionNote } from './NotificationPermissionNote';
 import { formatSchoolTownship } from './schoolLabels';
 import {
   SchoolDataSources,

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Note } from '../../components/Note';
-import { useStores } from '../../hooks/useStores';
+import { useStores } from '../hooks/useStores';
+import { Button } from './Button';
+import { Note } from './Note';
 
-/** For a screen where alerts are on: says so when the phone would not show them. */
+/** Says when the phone would not show notifications, and offers the way to allow them. */
 export const NotificationPermissionNote = observer(
   function NotificationPermissionNote() {
     const { t } = useTranslation();
@@ -18,12 +18,14 @@ export const NotificationPermissionNote = observer(
         <Note
           icon="bell-off-outline"
           tone="advisory"
-          text={t('campus.alerts.notAllowed')}
+          text={t('settings.notifications.off')}
         />
         <Button
           variant="secondary"
           label={t(
-            isBlocked ? 'common.openSystemSettings' : 'campus.alerts.allow',
+            isBlocked
+              ? 'common.openSystemSettings'
+              : 'settings.notifications.allow',
           )}
           onPress={() =>
             isBlocked

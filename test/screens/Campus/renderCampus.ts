@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../support/fakeServices';
+import {
+  flushUpdates,
+  loadOnboardedStores,
+  renderApp,
+} from '../../support/renderApp';
+import { LONGAN_SCHOOL, saveSchools } from '../../support/schools';
+import { createSnapshot } from '../../support/snapshots';
+
+/** Opens `route`, or Home when it is null, for a user who has saved `schools`. */
+export async function renderCampus(
+  route,
+  {
+    services = createFakeServices(),
+    schools = [LONGAN_SCHOOL],
+    schoolId = LONGAN_SCHOOL.id,
+    snapshot = {},
+    warnings = [],
+    settings = {},
+  } = {},
+) {
+  services.api.respond('/weather', createSnapshot(snapshot));
+  services.api.respond('/warnings', warnings);
+  const stores = await loadOnboardedStores(services);
+  await stores.settings.update(settings);
+  await saveSchools(stores, schools);
+  await renderApp(stores, route, { schoolId });
+  return stores;
+}
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
