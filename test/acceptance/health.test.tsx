@@ -9,8 +9,6 @@ it('acceptance check 8: Location denied', async () => {
   await renderApp(await loadOnboardedStores(services), 'MedicalMap');
 
   expect(screen.getByText('Choose a district')).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: 'Xinyi, Taipei' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Wanhua/ })).toBeOnTheScreen();
   expect(services.api.getRequests('/medical')).toEqual([]);
 });

@@ -11,6 +11,8 @@ interface MapLayoutProps {
   /** Floats over the top of the map: a back button, a search field, chips. */
   header: ReactNode;
   map: ReactNode;
+  /** Unmounts the map and gives the panel its space, such as for search results. */
+  isPanelExpanded?: boolean;
   /** The panel below the map. Without a map it takes all the space under `header`. */
   children: ReactNode;
 }
@@ -19,15 +21,16 @@ interface MapLayoutProps {
 export function MapLayout({
   header,
   map,
+  isPanelExpanded = false,
   children,
 }: MapLayoutProps): ReactElement {
   const { colors, cardShadow } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasMap = useHasMap();
+  const isMapShown = useHasMap() && !isPanelExpanded;
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View style={hasMap && styles.fill}>
-        {hasMap && (
+      <View style={isMapShown && styles.fill}>
+        {isMapShown && (
           <View style={styles.map}>
             <MapInsetContext value={PANEL_RADIUS}>{map}</MapInsetContext>
           </View>
@@ -37,7 +40,7 @@ export function MapLayout({
       <View
         style={[
           styles.panel,
-          hasMap ? styles.panelUnderMap : styles.fill,
+          isMapShown ? styles.panelUnderMap : styles.fill,
           {
             backgroundColor: colors.card,
             boxShadow: cardShadow,

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/Stack';
 import { createFakeServices } from '../../support/fakeServices';
+import { pressByRole } from '../../support/pressByRole';
 import {
-  flushUpdates,
   loadOnboardedStores,
   loadStores,
   renderApp,
@@ -25,11 +25,6 @@ async function openScreen(
   }
   await renderApp(stores, route);
   return services;
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 describe('Health', () => {
@@ -98,7 +93,14 @@ describe('Health', () => {
   });
 
   it('shows an active heat warning', async () => {
-    await openScreen('Health', { warnings: [createWarning({ kind: 'heat' })] });
+    await openScreen('Health', {
+      warnings: [
+        createWarning({
+          kind: 'heat',
+          title: { 'zh-TW': '高溫資訊', en: 'Heat advisory' },
+        }),
+      ],
+    });
 
     expect(screen.getByText('Heat advisory')).toBeOnTheScreen();
   });
@@ -121,7 +123,7 @@ describe('Health', () => {
   it('opens the health articles', async () => {
     await openScreen('Health');
 
-    await press('button', /^Learn/);
+    await pressByRole('button', /^Learn/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Science',
@@ -134,9 +136,9 @@ describe('Health profile', () => {
   it('survives a restart', async () => {
     const services = await openScreen('HealthProfile');
 
-    await press('radio', 'Senior');
-    await press('switch', 'UV');
-    await press('button', 'Save');
+    await pressByRole('radio', 'Senior');
+    await pressByRole('switch', 'UV');
+    await pressByRole('button', 'Save');
 
     expect((await loadStores(services)).health.profile).toMatchObject({
       ageGroup: 'senior',
@@ -147,9 +149,9 @@ describe('Health profile', () => {
   it('returns to Health without the removed concern', async () => {
     await openScreen('Health');
 
-    await press('button', 'Edit health profile');
-    await press('switch', 'UV');
-    await press('button', 'Save');
+    await pressByRole('button', 'Edit health profile');
+    await pressByRole('switch', 'UV');
+    await pressByRole('button', 'Save');
 
     expect(navigationRef.getCurrentRoute().name).toBe('Health');
     expect(screen.queryByRole('heading', { name: /^UV/ })).toBeNull();
@@ -160,8 +162,8 @@ describe('Health profile', () => {
       profile: { concerns: ['uv'], ageGroup: 'adult' },
     });
 
-    await press('switch', 'UV');
-    await press('button', 'Save');
+    await pressByRole('switch', 'UV');
+    await pressByRole('button', 'Save');
 
     expect(screen.getByText('Choose at least one concern.')).toBeOnTheScreen();
   });
@@ -169,8 +171,8 @@ describe('Health profile', () => {
   it('asks before discarding changes', async () => {
     await openScreen('HealthProfile');
 
-    await press('radio', 'Child');
-    await press('button', 'Back');
+    await pressByRole('radio', 'Child');
+    await pressByRole('button', 'Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

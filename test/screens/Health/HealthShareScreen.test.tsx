@@ -1,10 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../support/fakeServices';
-import {
-  flushUpdates,
-  loadOnboardedStores,
-  renderApp,
-} from '../../support/renderApp';
+import { pressByRole } from '../../support/pressByRole';
+import { loadOnboardedStores, renderApp } from '../../support/renderApp';
 import { createDays, createSnapshot } from '../../support/snapshots';
 
 async function openShare(weather = {}, settings = {}) {
@@ -16,13 +13,8 @@ async function openShare(weather = {}, settings = {}) {
   return services;
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
 async function shareCard({ share }) {
-  await press('button', 'Share card');
+  await pressByRole('button', 'Share card');
   await waitFor(() => expect(share.openSheet).toHaveBeenCalled());
   return share.openSheet.mock.calls[0][0];
 }
@@ -41,7 +33,7 @@ describe('Health share', () => {
   it('draws the chosen topic on the image', async () => {
     const services = await openShare({ uv: 6 });
 
-    await press('radio', 'Air pollution');
+    await pressByRole('radio', 'Air pollution');
 
     expect((await shareCard(services)).imageUri).toContain('Now · AQI 38');
   });
@@ -49,7 +41,7 @@ describe('Health share', () => {
   it('addresses a reminder to the relative, with the note', async () => {
     const services = await openShare();
 
-    await press('tab', 'Care reminder');
+    await pressByRole('tab', 'Care reminder');
     fireEvent.changeText(
       screen.getByLabelText('Their name (optional)'),
       ' 阿嬤 ',
@@ -70,7 +62,7 @@ describe('Health share', () => {
       { temperatureUnit: 'fahrenheit' },
     );
 
-    await press('tab', 'Care reminder');
+    await pressByRole('tab', 'Care reminder');
 
     expect((await shareCard(services)).message).toContain(
       'Cold stress · High · Now · Temperature 55°\nKeep the room at 68°F',
@@ -81,13 +73,13 @@ describe('Health share', () => {
     const services = await openShare();
     services.api.respond('/weather', createSnapshot({ aqi: 130 }));
 
-    await press('tab', 'Care reminder');
-    await press('button', "Da'an, Taipei");
+    await pressByRole('tab', 'Care reminder');
+    await pressByRole('button', "Da'an, Taipei");
     fireEvent.changeText(
       screen.getByLabelText('Search by district or county'),
       '左營',
     );
-    await press('button', 'Zuoying, Kaohsiung');
+    await pressByRole('button', /^Zuoying/);
 
     expect((await shareCard(services)).message).toMatch(
       /Zuoying, Kaohsiung[^]*AQI 130/,
@@ -97,7 +89,7 @@ describe('Health share', () => {
   it('cannot share a topic without data', async () => {
     await openShare({ aqi: null, daily: createDays({ aqi: null }) });
 
-    await press('radio', 'Air pollution');
+    await pressByRole('radio', 'Air pollution');
 
     expect(screen.getByRole('button', { name: 'Share card' })).toBeDisabled();
   });
