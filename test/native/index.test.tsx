@@ -99,7 +99,7 @@ it('checks the configured server for warnings in the headless task', async () =>
 it('shows the weather of the stored place', async () => {
   await launchApp();
 
-  expect(await screen.findByText('31°')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: '31°' })).toBeOnTheScreen();
 });
 
 it('hides the splash screen', async () => {
