@@ -1,0 +1,3 @@
+import type { components } from '../api/schema';
+
+export type StationSummary = components['schemas']['StationSummary'];
