@@ -77,7 +77,11 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // `const Name = observer(function Name() {})` is how MobX components get a display name.
+      '@typescript-eslint/no-shadow': 'off',
+    },
   },
   {
     files: ['App.tsx', 'src/**'],

@@ -18,6 +18,10 @@ export async function createPage(browser: Browser): Promise<Page> {
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top: 47, bottom: 34 },
+  });
   // tsx wraps named functions in `__name`, also inside `page.evaluate`.
   await page.addInitScript('window.__name = (value) => value');
   return page;

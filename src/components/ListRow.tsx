@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -19,9 +20,10 @@ function RowContent({
   icon,
   trailing,
 }: RowContentProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <>
-      {icon && <IconBadge name={icon} />}
+      {icon && !isCompact && <IconBadge name={icon} />}
       <View style={styles.texts}>
         <AppText variant={subtitle ? 'strong' : 'body'}>{title}</AppText>
         {subtitle ? (

@@ -7,6 +7,11 @@ import { VerticalGradient } from './VerticalGradient';
 
 const RIDGE_HEIGHT = 76;
 const VIEW_SIZE = 400;
+// Eased, because a linear fade shows a line where it starts.
+const HORIZON_GLOW = [0, 0.2, 0.4, 0.6, 0.8, 1].map((offset) => ({
+  offset,
+  opacity: Math.min(1.25 * offset ** 2, 1),
+}));
 
 // Irrational steps scatter the points evenly, and the same way on every render.
 const SCATTERED_POINTS = Array.from({ length: 44 }, (_, index) => ({
@@ -35,11 +40,17 @@ export function SkyBackdrop({
     <View aria-hidden style={styles.fill}>
       <VerticalGradient
         stops={[
-          { offset: 0.1, color: palette.top },
-          { offset: 0.64, color: palette.middle },
-          { offset: 0.96, color: palette.horizon },
+          { offset: 0.05, color: palette.top },
+          { offset: 0.65, color: palette.middle },
         ]}
         style={styles.sky}
+      />
+      <VerticalGradient
+        stops={HORIZON_GLOW.map((stop) => ({
+          ...stop,
+          color: palette.horizon,
+        }))}
+        style={styles.horizon}
       />
       <Svg
         width="100%"
@@ -99,5 +110,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   sky: { bottom: 4 },
+  horizon: { top: 'auto', bottom: 4, height: 210 },
   ridges: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 });

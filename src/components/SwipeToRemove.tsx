@@ -18,7 +18,8 @@ interface SwipeToRemoveProps {
   /** Names the item, such as "Remove Longan Elementary". */
   label: string;
   onRemove: () => void;
-  children: ReactNode;
+  /** Ignore presses while `isSwiped`: a drag with a mouse ends in a click. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /** A swipe to the left reveals a Remove button. The screen must also offer removal without a gesture. */
@@ -33,6 +34,7 @@ export function SwipeToRemove({
   const [offset] = useState(() => new Animated.Value(0));
   const [isOpen, setIsOpen] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
+  const isSwiped = isOpen || isDragging;
   const actionWidth = ACTION_WIDTH * Math.sqrt(textScale);
   const openOffset = -(actionWidth + SPACE.sm);
   const startOffset = isOpen ? openOffset : 0;
@@ -88,8 +90,8 @@ export function SwipeToRemove({
       </Animated.View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          {children}
-          {(isOpen || isDragging) && (
+          {children(isSwiped)}
+          {isSwiped && (
             <Pressable
               role="button"
               aria-label={t('common.cancel')}

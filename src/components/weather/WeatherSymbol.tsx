@@ -23,6 +23,9 @@ import type { Condition } from '../../domain/weather';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 
+// The files are 128 units square, with a margin that wastes small sizes.
+const CROPPED_VIEW_BOX = '8 8 112 112';
+
 type SvgComponent = ComponentType<SvgProps>;
 
 const SYMBOLS: Record<Condition, { day: SvgComponent; night?: SvgComponent }> =
@@ -66,7 +69,7 @@ export function WeatherSymbol({
   const SymbolSvg = (isNight && symbols.night) || symbols.day;
   return (
     <View aria-hidden style={isGreyed && styles.greyed}>
-      <SymbolSvg width={size} height={size} />
+      <SymbolSvg width={size} height={size} viewBox={CROPPED_VIEW_BOX} />
     </View>
   );
 }
@@ -88,7 +91,7 @@ export function WeatherDisc({
         },
       ]}
     >
-      <WeatherSymbol {...symbol} size={size * 0.9} />
+      <WeatherSymbol {...symbol} size={size * 0.86} />
     </View>
   );
 }

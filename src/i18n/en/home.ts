@@ -1,6 +1,6 @@
 export const home = {
   changePlace: '{{name}}. Change place',
-  highAndLow: 'H {{high}} L {{low}}',
+  highAndLow: 'H\u00A0{{high}} L\u00A0{{low}}',
   weekForecast: '7-day forecast',
   noForecast: 'No forecast is available for this place right now.',
   airQuality: 'Air quality',

@@ -82,7 +82,7 @@ export const CurrentWeather = observer(function CurrentWeather({
             <WeatherSymbol
               condition={condition}
               isNight={isSunDown(place, now)}
-              size={isCompact ? 112 : 150}
+              size={isCompact ? 100 : 136}
             />
           </View>
         )}

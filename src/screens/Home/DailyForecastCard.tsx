@@ -54,7 +54,7 @@ const DayRow = observer(function DayRow({
     t('home.highAndLow', { high, low }),
     rainChance && `${t('weather.rainChance')} ${rainChance}`,
   );
-  const temperatureWidth = { minWidth: 34 * textScale };
+  const temperatureWidth = { minWidth: 30 * textScale };
   return (
     <View
       accessible
@@ -62,14 +62,14 @@ const DayRow = observer(function DayRow({
       style={isCompact ? undefined : styles.row}
     >
       <View style={styles.row}>
-        <AppText style={{ width: 46 * textScale }}>
+        <AppText style={{ minWidth: 46 * textScale }}>
           {formatDay(day.date, now)}
         </AppText>
-        <WeatherDisc condition={day.condition} size={32} />
+        <WeatherDisc condition={day.condition} size={36} />
         <AppText
           variant="caption"
           color={colors.rain}
-          style={{ width: 33 * textScale }}
+          style={{ minWidth: 36 * textScale }}
         >
           {rainChance}
         </AppText>
