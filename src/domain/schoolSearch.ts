@@ -42,6 +42,9 @@ const DISTRICT_PENALTY = 1;
 /** Preschools are 63% of the directory and would bury the other schools. */
 const PRESCHOOL_PENALTY = 100;
 
+/** About 2 km. Keeps a school that stands on its township's point from passing as next door. */
+const APPROXIMATION_ERROR_DEGREES = 0.02;
+
 const TAIPEI: Coordinates = { lat: 25.04, lon: 121.54 };
 
 export function searchSchools({
@@ -142,7 +145,11 @@ function createDistrictRankers(text: string): Map<string, Ranker[]> {
       }
     }
   };
-  for (let index = 1; index <= text.length; index++) {
+  if (townshipCodesByAlias.has(text)) {
+    addRanker(text, '');
+    return rankersByTownshipCode;
+  }
+  for (let index = 1; index < text.length; index++) {
     addRanker(text.slice(0, index), text.slice(index));
     addRanker(text.slice(index), text.slice(0, index));
   }
@@ -152,12 +159,15 @@ function createDistrictRankers(text: string): Map<string, Ranker[]> {
 /** Maps the distance from `origin` to [0, 1), keeping its order. */
 function createDistanceFraction(
   origin: Coordinates,
-): (point: Coordinates) => number {
+): (school: School) => number {
   const lonScale = Math.cos((origin.lat * Math.PI) / 180);
-  return (point) => {
-    const x = (point.lon - origin.lon) * lonScale;
-    const y = point.lat - origin.lat;
-    const squaredDistance = x * x + y * y;
+  return (school) => {
+    const x = (school.lon - origin.lon) * lonScale;
+    const y = school.lat - origin.lat;
+    const error = school.isLocationApproximate
+      ? APPROXIMATION_ERROR_DEGREES
+      : 0;
+    const squaredDistance = x * x + y * y + error * error;
     return squaredDistance / (squaredDistance + 1);
   };
 }

@@ -1,4 +1,5 @@
 import { searchSchools } from '../../src/domain/schoolSearch';
+import { getTownship } from '../../src/domain/townships';
 
 const TAIPEI = { lat: 25.026, lon: 121.535 };
 const TAOYUAN = { lat: 25.05, lon: 121.29 };
@@ -91,6 +92,12 @@ describe('searchSchools', () => {
       '仁愛國小',
       '中正國中小',
     ]);
+  });
+
+  it('does not take an approximate position for the nearest', () => {
+    const origin = getTownship('63000030');
+
+    expect(search('', { origin })[0].isLocationApproximate).toBe(false);
   });
 
   it('counts the matches beyond the limit', () => {

@@ -103,3 +103,30 @@ export function placeLabels<Label extends { x: number; width: number }>(
   }
   return placedLabels;
 }
+
+const SMOOTHING_WEIGHTS = [1, 2, 3, 2, 1];
+
+/**
+ * Values that were rounded to whole numbers would plot as stairs. This averages
+ * each with its neighbours, and keeps it within 0.5 of where it was.
+ */
+export function smoothRoundedValues(
+  values: readonly (number | null)[],
+): (number | null)[] {
+  const radius = (SMOOTHING_WEIGHTS.length - 1) / 2;
+  const totalWeight = SMOOTHING_WEIGHTS.reduce((sum, weight) => sum + weight);
+  return values.map((value, index) => {
+    if (value === null) {
+      return null;
+    }
+    const weightedSum = SMOOTHING_WEIGHTS.reduce(
+      (sum, weight, offset) =>
+        sum + weight * (values[index + offset - radius] ?? value),
+      0,
+    );
+    return Math.min(
+      value + 0.5,
+      Math.max(value - 0.5, weightedSum / totalWeight),
+    );
+  });
+}

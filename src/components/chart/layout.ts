@@ -43,7 +43,7 @@ export interface ChartLayout {
 }
 
 const PLOT_HEIGHT = 124;
-const TOP_MARGIN = 12;
+const TOP_MARGIN = 16;
 /** Room for half of the readout's dot or of a bar. */
 const SIDE_MARGIN = 6;
 const MAX_BAR_HEIGHT = 44;
@@ -78,6 +78,11 @@ export function layOutChart(
     [0, Math.max(...points.map((point) => point.dashedValue ?? 0))],
     [baselineY, 2 * TOP_MARGIN],
   );
+  // The line never drops below the first tick, so bars that end there stay clear of it.
+  const maxBarHeight = Math.min(
+    MAX_BAR_HEIGHT,
+    baselineY - toY(axis.ticks[0] ?? axis.max) - SIDE_MARGIN,
+  );
 
   return {
     width,
@@ -94,7 +99,7 @@ export function layOutChart(
     })),
     bars: points.flatMap(({ time, barPercent }) =>
       barPercent
-        ? { x: toX(time), height: (barPercent / 100) * MAX_BAR_HEIGHT }
+        ? { x: toX(time), height: (barPercent / 100) * maxBarHeight }
         : [],
     ),
     ticks: axis.ticks.map((tick) => ({ y: toY(tick), text: formatTick(tick) })),

@@ -42,7 +42,7 @@ export const campus = {
     noMatch:
       'Try part of the name, or its district. Many schools are listed only in Chinese.',
     searchAllLevels: 'Search all levels',
-    approximate: 'Approximate location',
+    approximate: 'Approx. location',
     credit: 'Ministry of Education · © OpenStreetMap contributors',
   },
   rainRate: 'Rain mm/h',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -106,6 +107,7 @@ function RemovableSchool({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const { campus, toasts } = useStores();
   const { school } = savedSchool;
@@ -121,7 +123,16 @@ function RemovableSchool({
   if (!isEditing) {
     return (
       <SwipeToRemove label={label} onRemove={removeSchool}>
-        <SchoolCard savedSchool={savedSchool} />
+        {(isSwiped) => (
+          <SchoolCard
+            savedSchool={savedSchool}
+            onPress={() => {
+              if (!isSwiped) {
+                navigation.navigate('SchoolDetail', { schoolId: school.id });
+              }
+            }}
+          />
+        )}
       </SwipeToRemove>
     );
   }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,11 +30,12 @@ const DISC_SIZE = 44;
 
 export const SchoolCard = observer(function SchoolCard({
   savedSchool,
+  onPress,
 }: {
   savedSchool: SavedSchool;
+  onPress: () => void;
 }) {
   const { school } = savedSchool;
-  const navigation = useNavigation();
   const { now } = useStores().clock;
   const { formatTemperature } = useFormatter();
   const state = useSnapshot(school);
@@ -56,11 +56,7 @@ export const SchoolCard = observer(function SchoolCard({
   return (
     <Card
       // A failed card holds the Retry button, so it cannot be a button itself.
-      onPress={
-        hasFailed
-          ? undefined
-          : () => navigation.navigate('SchoolDetail', { schoolId: school.id })
-      }
+      onPress={hasFailed ? undefined : onPress}
     >
       {hasFailed && <SchoolHeader savedSchool={savedSchool} />}
       <SnapshotView state={state} skeleton={skeleton} isInline>

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { smoothRoundedValues } from '../../components/chart/geometry';
 import { TimeChart } from '../../components/chart/TimeChart';
 import { DAY_MS, getTaiwanWallClock, toEpochMs } from '../../domain/taiwanTime';
 import { convertTemperature } from '../../domain/units';
@@ -52,12 +53,15 @@ export const SchoolChart = observer(function SchoolChart({
     chance: formatPercent(wettestStep.rainChance),
     time: formatter.formatDayAndTime(wettestStep.time, now),
   });
-  const points = steps.map(({ time, tempC, rainChance }) => ({
-    time: toEpochMs(time),
-    value:
+  const lineValues = smoothRoundedValues(steps.map((step) => step.tempC)).map(
+    (tempC) =>
       tempC === null
         ? null
         : convertTemperature(tempC, formatter.temperatureUnit),
+  );
+  const points = steps.map(({ time, tempC, rainChance }, index) => ({
+    time: toEpochMs(time),
+    value: lineValues[index] ?? null,
     barPercent: rainChance,
     readout: joinParts(
       formatTime(time),

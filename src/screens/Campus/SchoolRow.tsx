@@ -28,6 +28,7 @@ export const SchoolRow = observer(function SchoolRow({
   const { campus } = useStores();
   const name = getSchoolName(school, language);
   const isSaved = campus.getSavedSchool(school.id) !== null;
+  const level = t(`campus.levels.${school.level}`);
   const distance = school.isLocationApproximate
     ? t('campus.search.approximate')
     : userPosition && formatDistance(getDistanceKm(userPosition, school));
@@ -37,10 +38,9 @@ export const SchoolRow = observer(function SchoolRow({
         <ListRow
           title={name}
           subtitle={joinParts(
-            // One name can serve two levels, and most have no English form.
-            name === school.name
-              ? t(`campus.levels.${school.level}`)
-              : school.name,
+            name !== school.name && school.name,
+            // One name can serve two levels, so the level shows unless the name states it.
+            !name.includes(level) && level,
             formatSchoolTownship(school, language),
             distance,
           )}

@@ -61,7 +61,10 @@ export const SchoolWeather = observer(function SchoolWeather({
         <SchoolMetrics snapshot={snapshot} />
       </Card>
       <Greyed isGreyed={isForecastStale(snapshot.dataSources.forecast, now)}>
-        <SchoolAdviceTiles snapshot={snapshot} />
+        <SchoolAdviceTiles
+          snapshot={snapshot}
+          townshipCode={school.townshipCode}
+        />
         <SchoolChart hourly={snapshot.hourly} />
         <SchoolRunCard snapshot={snapshot} />
       </Greyed>

@@ -2,6 +2,7 @@ import {
   createLinePath,
   createValueAxis,
   placeLabels,
+  smoothRoundedValues,
 } from '../../../src/components/chart/geometry';
 
 describe('createValueAxis', () => {
@@ -43,5 +44,15 @@ describe('placeLabels', () => {
     const labels = [0, 30, 80, 195].map((x) => ({ x, width: 40 }));
 
     expect(placeLabels(labels, 200).map(({ left }) => left)).toEqual([0, 60]);
+  });
+});
+
+describe('smoothRoundedValues', () => {
+  it('moves a value by 0.5 at most', () => {
+    expect(smoothRoundedValues([20, 30, 20])).toEqual([20.5, 29.5, 20.5]);
+  });
+
+  it('keeps a gap and the values beside it', () => {
+    expect(smoothRoundedValues([20, null, 20])).toEqual([20, null, 20]);
   });
 });

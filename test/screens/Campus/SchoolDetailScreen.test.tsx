@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../src/domain/taiwanTime';
 import { createFakeServices } from '../../support/fakeServices';
 import { createHours } from '../../support/snapshots';
+import { createWarning } from '../../support/warnings';
 import { pressControl, renderCampus } from './renderCampus';
 
 describe('School Detail', () => {
@@ -17,6 +18,14 @@ describe('School Detail', () => {
     await renderCampus('SchoolDetail', { snapshot });
 
     expect(screen.queryByText(/jacket/)).toBeNull();
+  });
+
+  it('suggests an umbrella under a rain warning, whatever the forecast', async () => {
+    await renderCampus('SchoolDetail', { warnings: [createWarning()] });
+
+    expect(
+      screen.getByLabelText('Umbrella, Heavy rain advisory'),
+    ).toBeOnTheScreen();
   });
 
   it('gives hints for the next pick-up and drop-off', async () => {
