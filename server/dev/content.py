@@ -7,6 +7,5 @@ from sunisle.context import Context
 def seed_content(context: Context) -> None:
     with context.database.sessions.begin() as session:
         load_content(session, content_directory=CONTENT_DIRECTORY)
-    # The default sources are the publisher's, which development never calls.
-    if "tourism_sources" in (settings := TourismSettings()).model_fields_set:
-        import_tourism(context.database, settings.tourism_sources)
+    # The development environment empties TOURISM_SOURCES unless the developer sets it.
+    import_tourism(context.database, TourismSettings().tourism_sources)

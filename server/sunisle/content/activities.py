@@ -17,6 +17,7 @@ MAX_RECORDS_PER_KIND = 5
 EVENT_LOOKAHEAD = timedelta(days=90)
 # A degree of latitude or longitude is longer than this everywhere in Taiwan.
 MIN_KM_PER_DEGREE = 99
+VARIANT_CHARACTERS = str.maketrans("台猫", "臺貓")
 
 
 def list_edited_activities(
@@ -112,4 +113,8 @@ def is_same_name(name: str, other_name: str) -> bool:
 
 
 def normalize_name(name: str) -> str:
-    return re.sub(r"\s", "", unicodedata.normalize("NFKC", name)).replace("台", "臺").casefold()
+    return (
+        re.sub(r"\s", "", unicodedata.normalize("NFKC", name))
+        .translate(VARIANT_CHARACTERS)
+        .casefold()
+    )

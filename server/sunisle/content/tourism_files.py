@@ -7,7 +7,7 @@ import zlib
 from collections import Counter
 from dataclasses import dataclass, field
 from datetime import UTC, date, time, timedelta
-from typing import Annotated, Any
+from typing import Annotated, Any, Literal
 
 from pydantic import AliasChoices, AliasPath, BaseModel, Field, StringConstraints, ValidationError
 
@@ -23,6 +23,10 @@ MAX_DESCRIPTION_LENGTH = 160
 MAX_EVENT_DURATION = timedelta(days=3 * 365)
 ARCHIVE_MEMBER_NAMES = ("AttractionList.json", "EventList.json")
 SERVICE_STATUS_OPEN = 1
+# The values of schema.org's EventStatusType.
+EventStatus = Literal[
+    "EventScheduled", "EventRescheduled", "EventCancelled", "EventPostponed", "EventMovedOnline"
+]
 HELD_EVENT_STATUSES = ("EventScheduled", "EventRescheduled")
 
 # PostgreSQL text cannot hold a NUL character.
@@ -71,7 +75,7 @@ class PublishedAttraction(PublishedRecord):
 
 
 class PublishedEvent(PublishedRecord):
-    status: str = Field(validation_alias="EventStatus")
+    status: EventStatus = Field(validation_alias="EventStatus")
     start_time: TaiwanDatetime = Field(validation_alias="StartDateTime")
     end_time: TaiwanDatetime = Field(validation_alias="EndDateTime")
     township_code: str | None = Field(None, validation_alias=AliasPath("PostalAddress", "TownCode"))
