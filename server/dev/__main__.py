@@ -50,8 +50,7 @@ def prepare_database(invocation: typer.Context) -> None:
 @app.command("drop-database")
 def drop_development_database(invocation: typer.Context) -> None:
     """Drop the database that DATABASE_URL names."""
-    settings = get_command_context(invocation).settings
-    drop_database(settings)
+    drop_database(get_command_context(invocation).settings)
 
 
 try:

@@ -1,8 +1,10 @@
+import logging
+from contextlib import suppress
 from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from psycopg import Connection, sql
+from psycopg import Connection, OperationalError, sql
 from psycopg.conninfo import make_conninfo
 
 from sunisle.config import DatabaseSettings
@@ -22,6 +24,10 @@ def get_database_identifier(settings: DatabaseSettings) -> sql.Identifier:
 
 
 def create_database_if_missing(settings: DatabaseSettings) -> None:
+    # A role that was given a database may have no access to the maintenance database.
+    with suppress(OperationalError):
+        Connection.connect(make_conninfo(settings.libpq_url, **CONNECTION_PARAMETERS)).close()
+        return
     with connect_to_server(settings) as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if connection.execute(query, [settings.sqlalchemy_url.database]).fetchone() is None:
@@ -40,4 +46,5 @@ def create_alembic_config(settings: DatabaseSettings) -> Config:
 
 
 def migrate_database(settings: DatabaseSettings) -> None:
+    logging.getLogger("alembic").setLevel(logging.WARNING)
     command.upgrade(create_alembic_config(settings), "head")

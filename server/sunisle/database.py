@@ -11,6 +11,12 @@ CONNECTION_PARAMETERS = {
     "keepalives_interval": "5",
     "keepalives_count": "3",
 }
+ENGINE_OPTIONS = {
+    "connect_args": CONNECTION_PARAMETERS,
+    "pool_pre_ping": True,
+    # Bound parameters hold coordinates and tokens, which must stay out of logs.
+    "hide_parameters": True,
+}
 
 
 class Base(DeclarativeBase):
@@ -30,14 +36,8 @@ class Database:
     """Connection pools: synchronous for tasks and commands, asynchronous for requests."""
 
     def __init__(self, url: URL) -> None:
-        options = {
-            "connect_args": CONNECTION_PARAMETERS,
-            "pool_pre_ping": True,
-            # Bound parameters hold coordinates and tokens, which must stay out of logs.
-            "hide_parameters": True,
-        }
-        self.engine = create_engine(url, **options)
-        self.async_engine = create_async_engine(url, **options)
+        self.engine = create_engine(url, **ENGINE_OPTIONS)
+        self.async_engine = create_async_engine(url, **ENGINE_OPTIONS)
         self.sessions = sessionmaker(self.engine, expire_on_commit=False)
         self.async_sessions = async_sessionmaker(self.async_engine, expire_on_commit=False)
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 from celery import Celery
 
 from sunisle.config import Settings
+from sunisle.database import ENGINE_OPTIONS
 
 DEFAULT_QUEUE = "default"
 # Warning feeds have their own queue and worker, so a slow download cannot delay them.
@@ -22,10 +23,11 @@ def create_task_queue(settings: Settings) -> Celery:
         task_queues={DEFAULT_QUEUE: {}, WARNINGS_QUEUE: {}},
         task_ignore_result=True,
         task_time_limit=timedelta(minutes=15).total_seconds(),
-        worker_prefetch_multiplier=1,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
     )
+    if settings.celery_broker_url is None:
+        celery.conf.broker_transport_options = ENGINE_OPTIONS
     return celery
 
 

@@ -1,9 +1,12 @@
 import time
+from contextlib import contextmanager
 from datetime import datetime, timedelta
 from pathlib import Path
 
 import httpx
+from psycopg import sql
 
+from dev.database import connect_to_server, get_database_identifier
 from sunisle.clock import to_taiwan_time
 from sunisle.ingestion.commands import select_feeds
 from sunisle.ingestion.registry import list_enabled_feeds
@@ -72,3 +75,19 @@ def ingest(context, *dataset_ids):
     feeds = select_feeds(list_enabled_feeds(context.settings), dataset_ids)
     statuses = [ingest_feed(context, feed) for feed in feeds]
     return statuses[-1]
+
+
+@contextmanager
+def simulate_database_outage(settings):
+    """Ends every connection to the test database and refuses new ones until the block ends."""
+    statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
+    with connect_to_server(settings) as connection:
+        connection.execute(statement.format(get_database_identifier(settings), False))
+        try:
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s",
+                [settings.sqlalchemy_url.database],
+            )
+            yield
+        finally:
+            connection.execute(statement.format(get_database_identifier(settings), True))

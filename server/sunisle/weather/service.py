@@ -1,3 +1,4 @@
+import asyncio
 from datetime import datetime
 from typing import NamedTuple
 
@@ -53,6 +54,7 @@ class WeatherService:
 
     def __init__(self, context: Context) -> None:
         self._context = context
+        self._reload_lock = asyncio.Lock()
         self._revisions: dict[str, int] = {}
         self._records_by_feed: dict[str, list[StoredRecord]] = {}
         self._index = WeatherIndex({})
@@ -68,18 +70,18 @@ class WeatherService:
 
     async def reload(self) -> None:
         """Loads the feeds whose revision changed, then switches to the new index at once."""
-        records_by_feed = self._records_by_feed.copy()
-        async with self._context.database.async_sessions() as session:
+        async with self._reload_lock, self._context.database.async_sessions() as session:
+            records_by_feed = self._records_by_feed.copy()
             rows = await session.execute(select(FeedStatus.feed_id, FeedStatus.revision))
             revisions = dict(rows.tuples().all())
             for feed in WEATHER_FEEDS:
                 if revisions.get(feed.id) != self._revisions.get(feed.id):
                     records_by_feed[feed.id] = await load_records(session, feed)
-        self._revisions = revisions
-        self._records_by_feed = records_by_feed
-        self._index = WeatherIndex(records_by_feed)
-        self._generation += 1
-        self._forecast_points = None
+            self._revisions = revisions
+            self._records_by_feed = records_by_feed
+            self._index = WeatherIndex(records_by_feed)
+            self._generation += 1
+            self._forecast_points = None
 
     def get_snapshot(self, lat: float, lon: float, warnings: WarningIndex) -> CompressedJson:
         cell = find_cell(lat, lon)

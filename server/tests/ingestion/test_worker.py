@@ -1,0 +1,125 @@
+"""A real Celery worker, with the test database as its broker and the stand-in as its provider."""
+
+import os
+import signal
+import subprocess
+import sys
+from contextlib import contextmanager
+from datetime import timedelta
+from pathlib import Path
+
+import pytest
+from sqlalchemy import func, select, text
+
+from dev.environment import STAND_IN_API_KEY
+from sunisle.database_broker import DELETE_DELIVERED_MESSAGES_TASK
+from sunisle.ingestion.models import FeedStatus
+from sunisle.ingestion.tasks import INGEST_FEED_TASK
+from sunisle.tasks import create_worker
+from sunisle.weather.models import SiteRecord
+from tests.support import simulate_database_outage, wait_until
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+TIMEOUT_SECONDS = 90
+BUOYS = "O-B0076-001"
+BUOY_COUNT = 19
+AIR_QUALITY = "aqf_p_01"
+
+
+@pytest.fixture
+def celery(context):
+    context.settings.celery_broker_url = None
+    celery = create_worker(context)
+    yield celery
+    celery.close()
+    execute(context, text("DELETE FROM kombu_message"))
+
+
+def execute(context, statement):
+    with context.database.engine.begin() as connection:
+        result = connection.execute(statement)
+        return result.scalar() if result.returns_rows else None
+
+
+@contextmanager
+def run_worker(context):
+    environment = {
+        **os.environ,
+        "DATABASE_URL": context.settings.database_url,
+        "CELERY_BROKER_URL": "",
+        "CWA_API_KEY": STAND_IN_API_KEY,
+    }
+    command = [sys.executable, "-m", "celery", "-A", "dev.worker", "worker", "--concurrency", "1"]
+    process = subprocess.Popen(
+        command, cwd=SERVER_DIRECTORY, env=environment, start_new_session=True
+    )
+    try:
+        yield
+    finally:
+        os.killpg(process.pid, signal.SIGKILL)
+        process.wait()
+
+
+def count_records(context, feed_id):
+    return execute(context, select(func.count()).where(SiteRecord.feed_id == feed_id))
+
+
+def wait_for_records(context, feed_id):
+    return wait_until(lambda: count_records(context, feed_id), TIMEOUT_SECONDS)
+
+
+def test_every_periodic_task_expires_when_the_next_is_due(celery):
+    entries = celery.conf.beat_schedule.values()
+
+    expiries = [timedelta(seconds=entry["options"]["expires"]) for entry in entries]
+
+    assert expiries == [entry["schedule"] for entry in entries]
+
+
+def test_expired_task_is_discarded(context, celery):
+    celery.send_task(INGEST_FEED_TASK, [AIR_QUALITY], expires=0.001)
+    celery.send_task(INGEST_FEED_TASK, [BUOYS])
+
+    with run_worker(context):
+        wait_for_records(context, BUOYS)
+
+    assert count_records(context, AIR_QUALITY) == 0
+
+
+def test_worker_resumes_after_a_database_outage(context, celery):
+    with run_worker(context):
+        celery.send_task(INGEST_FEED_TASK, [AIR_QUALITY])
+        wait_for_records(context, AIR_QUALITY)
+        with simulate_database_outage(context.settings):
+            pass
+
+        celery.send_task(INGEST_FEED_TASK, [BUOYS])
+
+        assert wait_for_records(context, BUOYS) == BUOY_COUNT
+
+
+def test_killed_worker_leaves_no_partial_data(context, celery, session):
+    blocked_query = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    # The lock stops the worker after it has written the status and before it writes the records.
+    session.execute(text("LOCK TABLE site_records IN SHARE MODE"))
+    celery.send_task(INGEST_FEED_TASK, [BUOYS])
+
+    with run_worker(context):
+        wait_until(lambda: execute(context, blocked_query), TIMEOUT_SECONDS)
+
+    session.rollback()
+    execute(context, select(func.pg_advisory_xact_lock(func.hashtext(BUOYS))))
+    assert (count_records(context, BUOYS), session.get(FeedStatus, BUOYS)) == (0, None)
+
+
+def test_only_delivered_messages_are_deleted_from_the_broker(context, celery):
+    celery.send_task(INGEST_FEED_TASK, [BUOYS])
+    execute(context, text("UPDATE kombu_message SET visible = false"))
+    celery.send_task(INGEST_FEED_TASK, [BUOYS])
+
+    celery.tasks[DELETE_DELIVERED_MESSAGES_TASK]()
+
+    assert execute(context, text("SELECT array_agg(visible) FROM kombu_message")) == [True]
