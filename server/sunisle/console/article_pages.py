@@ -18,6 +18,7 @@ router = create_console_router()
 
 
 async def load_article(session: RequestSession, article_id: RecordId) -> Article:
+    # The row lock makes the version check and the save one atomic step.
     article = await session.get(Article, article_id, with_for_update=True)
     if article is None:
         raise PageError(ErrorPage.NOT_FOUND)

@@ -36,15 +36,17 @@ class InvalidImageError(Exception):
 
 
 def decode_image(file: BinaryIO, max_side_px: int) -> Image.Image:
-    """Returns upright RGBA pixels. The pixel limit is checked on the header, before decoding."""
+    """Returns upright RGBA pixels within `max_side_px`. The pixel limit applies before decoding."""
     try:
         with Image.open(file, formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise InvalidImageError("images.too_many_pixels")
             # Decodes a large JPEG at a fraction of its size, which saves most of the memory.
             image.draft("RGB", (max_side_px, max_side_px // 2))
-            ImageOps.exif_transpose(image, in_place=True)
-            return image.convert("RGBA")
+            # Pillow resizes a palette image without interpolation.
+            resized_image = image.convert("RGBA") if image.mode == "P" else image
+            resized_image.thumbnail((max_side_px, max_side_px))
+            return ImageOps.exif_transpose(resized_image).convert("RGBA")
     except Image.DecompressionBombError:
         raise InvalidImageError("images.too_many_pixels") from None
     except (OSError, SyntaxError, ValueError):
@@ -56,7 +58,6 @@ def convert_to_jpeg(file: BinaryIO, rules: ImageRules) -> bytes:
     # An odd width cannot be halved exactly.
     if rules.is_equirectangular and abs(image.width - 2 * image.height) > 1:
         raise InvalidImageError("images.not_equirectangular")
-    image.thumbnail((rules.max_side_px, rules.max_side_px))
     # Only pixels reach the new image, so EXIF, GPS, XMP and comments are left behind.
     flattened_image = Image.new("RGB", image.size, "white")
     flattened_image.paste(image, mask=image)

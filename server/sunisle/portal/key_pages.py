@@ -79,7 +79,9 @@ async def create_key(
             add_field_error(form.name, "keys.duplicate_name")
         else:
             # No redirect, because the key would have to be stored to survive it.
-            return await page.render(ApiKeyForm(), new_key=key)
+            response = await page.render(ApiKeyForm(), new_key=key)
+            response.headers["Cache-Control"] = "no-store"
+            return response
     return await page.render(form)
 
 

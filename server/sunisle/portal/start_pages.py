@@ -33,4 +33,9 @@ async def show_start_page(request: Request, services: RequestServices) -> Respon
 
 @router.get("/docs")
 async def show_api_reference(request: Request) -> Response:
-    return render_page(request, "portal/reference.html", openapi_url=request.app.openapi_url)
+    return render_page(
+        request,
+        "portal/reference.html",
+        openapi_url=request.app.openapi_url,
+        stream_url=request.url_for("stream_warnings"),
+    )

@@ -18,7 +18,8 @@ PAGE_HEADERS = {
         "default-src 'self'; img-src 'self' data: blob:; style-src 'self' 'unsafe-inline'; "
         "base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
     ),
-    "Cache-Control": "no-store",
+    # Not no-store, with which the Back button loses what was typed into a form.
+    "Cache-Control": "private, no-cache",
     # The URLs of verification and reset pages hold tokens.
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
@@ -81,7 +82,8 @@ class PageRoute(APIRoute):
                 response = PageError(ErrorPage.DATABASE_UNAVAILABLE).to_response(request)
             finally:
                 await request.close()
-            response.headers.update(PAGE_HEADERS)
+            for name, value in PAGE_HEADERS.items():
+                response.headers.setdefault(name, value)
             return response
 
         return handle_page_request

@@ -32,6 +32,12 @@ def test_key_is_shown_once(developer, key):
     assert key not in developer.get("/keys").text
 
 
+def test_page_with_a_new_key_is_not_cached(developer):
+    response = developer.submit("/keys", {"name": "Weather clock"})
+
+    assert response.headers["cache-control"] == "no-store"
+
+
 def test_key_is_not_stored(key, session):
     stored_row = session.scalars(text("SELECT api_keys::text FROM api_keys")).one()
 

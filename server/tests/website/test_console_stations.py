@@ -4,7 +4,13 @@ import pytest
 from sqlalchemy import select
 
 from sunisle.content.models import Station, StationActivity, StationSetting
-from tests.website.support import MARKUP, encode_image, find_injected_elements, get_texts
+from tests.website.support import (
+    MARKUP,
+    encode_image,
+    find_injected_elements,
+    get_texts,
+    parse_page,
+)
 
 FORM_PATH = "/console/stations/yushan"
 EVENT = {
@@ -60,6 +66,15 @@ def test_added_event_reaches_the_api(editor):
     assert [(activity["title"], activity["date"]) for activity in activities] == [
         ("Open day", "2026-10-10"),
         ("Trail", None),
+    ]
+
+
+def test_entry_templates_use_the_field_names_that_the_form_reads(editor):
+    templates = parse_page(editor.get(FORM_PATH)).select("template")
+
+    assert [template.input["name"] for template in templates] == [
+        "activities-__index__-title_zh",
+        "sources-__index__-title",
     ]
 
 

@@ -29,41 +29,100 @@
   --on-accent: light-dark(#fff, #15181d);
   --radius: 18px;
   --shadow: 0 2px 10px light-dark(rgb(70 50 20 / 8%), rgb(0 0 0 / 30%));
-  --body-font: system-ui, 'PingFang TC', 'Noto Sans CJK TC', 'Microsoft JhengHei', sans-serif;
+  --body-font:
+    system-ui, 'PingFang TC', 'Noto Sans CJK TC', 'Microsoft JhengHei',
+    sans-serif;
   --title-font: Bitter, var(--body-font);
   --code-font: ui-monospace, Menlo, Consolas, 'DejaVu Sans Mono', monospace;
 }
 
-.accent-green { --accent: var(--green); }
-.accent-red { --accent: var(--red); }
-.accent-amber { --accent: var(--amber); }
-.accent-purple { --accent: var(--purple); }
-.accent-brown { --accent: var(--brown); }
-.accent-grey { --accent: var(--secondary-text); }
+.accent-green {
+  --accent: var(--green);
+}
+.accent-red {
+  --accent: var(--red);
+}
+.accent-amber {
+  --accent: var(--amber);
+}
+.accent-purple {
+  --accent: var(--purple);
+}
+.accent-brown {
+  --accent: var(--brown);
+}
+.accent-grey {
+  --accent: var(--secondary-text);
+}
 
-* { box-sizing: border-box; }
-[hidden] { display: none !important; }
+* {
+  box-sizing: border-box;
+}
+[hidden] {
+  display: none !important;
+}
 
 body {
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
   margin: 0;
-  background: linear-gradient(color-mix(in srgb, var(--accent) 17%, transparent), transparent 300px) no-repeat, var(--background);
+  background:
+    linear-gradient(
+        color-mix(in srgb, var(--accent) 17%, transparent),
+        transparent 300px
+      )
+      no-repeat,
+    var(--background);
   color: var(--text);
   font: 1rem/1.55 var(--body-font);
   overflow-wrap: break-word;
 }
 
-h1, h2, h3, p, ul, pre, figure, dl, dd { margin: 0; }
-h1, h2, h3 { font-family: var(--title-font); font-weight: 600; line-height: 1.3; }
-h1 { font-size: 1.8125rem; }
-h2 { font-size: 1.25rem; }
-h3 { font-size: 1rem; }
-ul { padding: 0; list-style: none; }
-a { color: var(--accent); text-underline-offset: 3px; }
-code, pre { font-family: var(--code-font); font-size: 0.8125rem; }
-:focus-visible { outline: 3px solid var(--accent); outline-offset: 2px; }
+h1,
+h2,
+h3,
+p,
+ul,
+pre,
+figure,
+dl,
+dd {
+  margin: 0;
+}
+h1,
+h2,
+h3 {
+  font-family: var(--title-font);
+  font-weight: 600;
+  line-height: 1.3;
+}
+h1 {
+  font-size: 1.8125rem;
+}
+h2 {
+  font-size: 1.25rem;
+}
+h3 {
+  font-size: 1rem;
+}
+ul {
+  padding: 0;
+  list-style: none;
+}
+a {
+  color: var(--accent);
+  text-underline-offset: 3px;
+}
+code,
+pre {
+  font-family: var(--code-font);
+  font-size: 0.8125rem;
+}
+:focus-visible {
+  outline: 3px solid var(--accent);
+  outline-offset: 2px;
+}
 
 .icon {
   flex: none;
@@ -75,22 +134,72 @@ code, pre { font-family: var(--code-font); font-size: 0.8125rem; }
   stroke-linecap: round;
   stroke-linejoin: round;
 }
-.secondary { color: var(--secondary-text); font-size: 0.875rem; }
-.visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
+.secondary {
+  color: var(--secondary-text);
+  font-size: 0.875rem;
+}
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
 
-.container { width: 100%; max-width: 1080px; margin-inline: auto; padding-inline: 16px; }
-.container.narrow { max-width: 472px; }
-.container.medium { max-width: 800px; }
-.stack { display: flex; flex-direction: column; gap: 16px; }
-.stack.tight { gap: 4px; }
-.row { display: flex; align-items: center; gap: 12px; }
-.row.wrap { flex-wrap: wrap; gap: 8px 12px; }
-.grow { flex: 1; min-width: 0; }
-.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 300px), 1fr)); gap: 16px; }
-.columns > * { min-width: 0; }
-main { flex: 1; padding-block: 20px 56px; }
+.container {
+  width: 100%;
+  max-width: 1080px;
+  margin-inline: auto;
+  padding-inline: 16px;
+}
+.container.narrow {
+  max-width: 472px;
+}
+.container.medium {
+  max-width: 800px;
+}
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+.stack.tight {
+  gap: 4px;
+}
+.row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.row.wrap {
+  flex-wrap: wrap;
+  gap: 8px 12px;
+}
+.grow {
+  flex: 1;
+  min-width: 0;
+}
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 300px), 1fr));
+  gap: 16px;
+}
+.columns > * {
+  min-width: 0;
+}
+main {
+  flex: 1;
+  padding-block: 20px 56px;
+}
 
-.site-header { z-index: 1; display: flex; flex-wrap: wrap; align-items: center; gap: 0 4px; padding-block: 12px; }
+.site-header {
+  z-index: 1;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 4px;
+  padding-block: 12px;
+}
 .site-header a {
   display: flex;
   align-items: center;
@@ -103,11 +212,24 @@ main { flex: 1; padding-block: 20px 56px; }
   text-decoration: none;
   white-space: nowrap;
 }
-.site-header nav { display: flex; flex-wrap: wrap; gap: 2px; }
+.site-header nav {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px;
+}
 .site-header a:not(.brand):hover,
-.site-header a[aria-current] { background: color-mix(in srgb, currentColor 10%, transparent); }
-.site-header a[aria-current] { font-weight: 600; }
-.site-header .brand { gap: 10px; margin-right: auto; padding: 0; font: 600 1.25rem var(--title-font); }
+.site-header a[aria-current] {
+  background: color-mix(in srgb, currentColor 10%, transparent);
+}
+.site-header a[aria-current] {
+  font-weight: 600;
+}
+.site-header .brand {
+  gap: 10px;
+  margin-right: auto;
+  padding: 0;
+  font: 600 1.25rem var(--title-font);
+}
 
 .site-footer {
   display: flex;
@@ -118,12 +240,35 @@ main { flex: 1; padding-block: 20px 56px; }
   border-top: 1px solid var(--divider);
 }
 
-.page-heading { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 12px; }
-.page-heading > div { min-width: 0; }
-.back-link { display: flex; align-items: center; align-self: start; min-height: 44px; margin: -12px 0 -12px -6px; text-decoration: none; }
+.page-heading {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+}
+.page-heading > div {
+  min-width: 0;
+}
+.back-link {
+  display: flex;
+  align-items: center;
+  align-self: start;
+  min-height: 44px;
+  margin: -12px 0 -12px -6px;
+  text-decoration: none;
+}
 
 @media (max-width: 720px) {
-  .site-header nav { order: 1; width: 100%; }
-  .site-header nav a { padding-inline: 10px; font-size: 0.875rem; }
-  main { padding-top: 8px; }
+  .site-header nav {
+    order: 1;
+    width: 100%;
+  }
+  .site-header nav a {
+    padding-inline: 8px;
+    font-size: 0.875rem;
+  }
+  main {
+    padding-top: 8px;
+  }
 }

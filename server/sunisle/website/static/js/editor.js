@@ -5,7 +5,10 @@ let hasUnsavedEdits = form.dataset.editor === 'unsaved';
 function addEntry(list) {
   const index = Number(list.dataset.nextIndex);
   const template = list.querySelector('template');
-  template.insertAdjacentHTML('beforebegin', template.innerHTML.replaceAll('__index__', index));
+  template.insertAdjacentHTML(
+    'beforebegin',
+    template.innerHTML.replaceAll('__index__', index),
+  );
   list.dataset.nextIndex = index + 1;
   template.previousElementSibling.querySelector('input').focus();
 }
@@ -46,7 +49,7 @@ document.addEventListener('submit', ({ submitter }) => {
   }
 });
 
-window.addEventListener('beforeunload', event => {
+window.addEventListener('beforeunload', (event) => {
   if (hasUnsavedEdits) {
     event.preventDefault();
   }

@@ -7,7 +7,10 @@ function setText(selector, text) {
 }
 
 function showResult({ tempC = null, summary, attribution = '', body }) {
-  setText('.example-temperature', tempC === null ? '–' : `${Math.round(tempC)}°`);
+  setText(
+    '.example-temperature',
+    tempC === null ? '–' : `${Math.round(tempC)}°`,
+  );
   setText('.example-summary', summary);
   setText('.example-attribution', attribution);
   setText('.example-response', body ? JSON.stringify(body, null, 2) : '');
@@ -18,7 +21,7 @@ async function runExample(selectedButton) {
   activeRequest.abort();
   activeRequest = new AbortController();
   const { signal } = activeRequest;
-  const url = new URL(selectedButton.dataset.path, location.origin);
+  const url = new URL(selectedButton.dataset.path, window.location.origin);
   for (const button of placeButtons) {
     button.ariaPressed = String(button === selectedButton);
   }
@@ -28,8 +31,15 @@ async function runExample(selectedButton) {
   try {
     const response = await fetch(url, { signal });
     const body = await response.json();
-    const summary = response.ok ? selectedButton.textContent : example.dataset.errorText;
-    showResult({ tempC: body.tempC, summary, attribution: body.attribution, body });
+    const summary = response.ok
+      ? selectedButton.textContent
+      : example.dataset.errorText;
+    showResult({
+      tempC: body.tempC,
+      summary,
+      attribution: body.attribution,
+      body,
+    });
   } catch {
     if (!signal.aborted) {
       showResult({ summary: example.dataset.errorText });

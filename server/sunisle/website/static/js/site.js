@@ -2,12 +2,17 @@ const COPIED_LABEL_DURATION_MS = 2000;
 
 async function copyCodeBlock(button) {
   const label = button.querySelector('span');
-  await navigator.clipboard.writeText(button.parentElement.querySelector('pre').textContent);
+  await navigator.clipboard.writeText(
+    button.parentElement.querySelector('pre').textContent,
+  );
   label.textContent = button.dataset.copiedLabel;
-  setTimeout(() => (label.textContent = button.dataset.copyLabel), COPIED_LABEL_DURATION_MS);
+  setTimeout(
+    () => (label.textContent = button.dataset.copyLabel),
+    COPIED_LABEL_DURATION_MS,
+  );
 }
 
-document.addEventListener('click', event => {
+document.addEventListener('click', (event) => {
   const button = event.target.closest('button');
   if (button?.dataset.copyLabel) {
     copyCodeBlock(button);
@@ -18,7 +23,7 @@ document.addEventListener('click', event => {
 });
 
 // A double click must not create two keys or upload a file twice.
-document.addEventListener('submit', event => {
+document.addEventListener('submit', (event) => {
   if (event.submitter?.formMethod === 'dialog') {
     return;
   }

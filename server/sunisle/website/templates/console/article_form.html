@@ -3,9 +3,10 @@
 {% block body_class %}accent-purple{% endblock %}
 
 {% block fields %}
-<div class="card columns">
-  <div class="stack">
-    {% if 'id' in form %}{{ ui.form_field(form.id, hint=t('articles.id_hint'), autocomplete='off', autocapitalize='none') }}{% endif %}
+<div class="card">
+  {% call console.image_picker(form, 'image', record.image_path, is_removable=record.image_path) %}
+  {% if 'id' in form %}{{ ui.form_field(form.id, hint=t('articles.id_hint'), autocomplete='off', autocapitalize='none') }}{% endif %}
+  <div class="entry-fields">
     <div class="field">
       <label for="category">{{ t('articles.category') }}</label>
       <select id="category" name="category">
@@ -16,7 +17,7 @@
     </div>
     {{ ui.form_field(form.position, hint=t('editor.position_hint')) }}
   </div>
-  {{ console.image_picker(form, 'image', record.image_path, is_removable=record.image_path) }}
+  {% endcall %}
 </div>
 {% call(suffix, tag) console.language_columns() %}
 {{ ui.form_field(form['title_' ~ suffix], lang=tag) }}

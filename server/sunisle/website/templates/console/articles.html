@@ -24,7 +24,7 @@
       <span class="icon-badge thumbnail">{{ ui.icon('article') }}</span>
       {% endif %}
       <div class="row wrap grow">
-        <div class="grow setting-text">
+        <div class="grow row-text">
           <h2>{{ console.article_title(article) }}</h2>
           <p class="secondary">{{ t('articles.categories.' ~ article.category) }} · {{ format_date(article.updated_at) }}</p>
         </div>

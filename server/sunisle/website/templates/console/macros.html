@@ -20,22 +20,26 @@
 </div>
 {%- endmacro %}
 
+{# A caller adds fields above the file input. #}
 {% macro image_picker(form, name, preview_path, is_removable, hint='') -%}
 {% set megabytes = max_image_bytes // 1024 ** 2 %}
-<div class="stack image-picker">
+<div class="columns image-picker">
   <img class="image-preview" alt="" {% if preview_path %}src="/media/{{ preview_path }}"{% else %}hidden{% endif %}>
   {% if not preview_path %}<div class="image-preview empty">{{ ui.icon('image') }}</div>{% endif %}
-  {{ ui.form_field(
-    form[name],
-    hint=hint ~ t('images.limits', megabytes=megabytes, megapixels=max_image_pixels // 1000 ** 2),
-    accept='image/jpeg,image/png,image/webp',
-    data_max_bytes=max_image_bytes,
-    data_too_large_text=t('images.too_many_bytes'),
-  ) }}
-  {% if is_removable %}
-  {% set checkbox = form['remove_' ~ name] %}
-  <label class="row checkbox">{{ checkbox() }}{{ t(checkbox.label.text) }}</label>
-  {% endif %}
+  <div class="stack">
+    {% if caller is defined %}{{ caller() }}{% endif %}
+    {{ ui.form_field(
+      form[name],
+      hint=hint ~ t('images.limits', megabytes=megabytes, megapixels=max_image_pixels // 1000 ** 2),
+      accept='image/jpeg,image/png,image/webp',
+      data_max_bytes=max_image_bytes,
+      data_too_large_text=t('images.too_many_bytes'),
+    ) }}
+    {% if is_removable %}
+    {% set checkbox = form['remove_' ~ name] %}
+    <label class="row checkbox">{{ checkbox() }}{{ t(checkbox.label.text) }}</label>
+    {% endif %}
+  </div>
 </div>
 {%- endmacro %}
 

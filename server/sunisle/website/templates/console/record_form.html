@@ -13,7 +13,7 @@
   {% block fields %}{% endblock %}
   {{ console.entry_list(form.sources, blank_source) }}
   {# Enter submits with the first button, which therefore keeps the publication state. #}
-  <div class="row wrap save-bar">
+  <div class="row save-bar">
     {% if record.is_published %}
     <button class="button" name="is_published" value="true">{{ t('editor.save_changes') }}</button>
     <button class="button tinted" name="is_published" value="false">{{ t('editor.unpublish') }}</button>
