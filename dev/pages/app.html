@@ -38,6 +38,16 @@
       * {
         scrollbar-width: none;
       }
+      /* In a browser, SVG ids are global, and a definition under display: none paints nothing.
+         Screens below the top one therefore become invisible instead. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      defs *,
+      mask * {
+        visibility: visible;
+      }
     </style>
   </head>
   <body>

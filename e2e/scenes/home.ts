@@ -69,7 +69,7 @@ export const scenes: Scene[] = [
       await refreshScreen(page);
     },
   },
-  createSkyScene('dawn', '06:00', 'mostly_clear'),
+  createSkyScene('dawn', '06:30', 'mostly_clear'),
   createSkyScene('dusk', '17:45', 'partly_cloudy'),
   createSkyScene('night', '21:08', 'mostly_clear'),
   createSkyScene('overcast', '12:00', 'overcast'),

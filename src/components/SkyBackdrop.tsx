@@ -52,32 +52,34 @@ export function SkyBackdrop({
         }))}
         style={styles.horizon}
       />
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}
-        preserveAspectRatio="xMidYMin slice"
-      >
-        {sky === 'night' &&
-          SCATTERED_POINTS.map(({ x, y, weight }, index) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={weight}
-              fill="#FFFFFF"
-              opacity={weight * 0.7}
+      <View style={styles.fill}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}
+          preserveAspectRatio="xMidYMin slice"
+        >
+          {sky === 'night' &&
+            SCATTERED_POINTS.map(({ x, y, weight }, index) => (
+              <Circle
+                key={index}
+                cx={x}
+                cy={y}
+                r={weight}
+                fill="#FFFFFF"
+                opacity={weight * 0.7}
+              />
+            ))}
+          {hasRain && (
+            <Path
+              d={RAIN_PATH}
+              stroke="#FFFFFF"
+              strokeOpacity={0.18}
+              strokeLinecap="round"
             />
-          ))}
-        {hasRain && (
-          <Path
-            d={RAIN_PATH}
-            stroke="#FFFFFF"
-            strokeOpacity={0.18}
-            strokeLinecap="round"
-          />
-        )}
-      </Svg>
+          )}
+        </Svg>
+      </View>
       <View style={styles.ridges}>
         <Svg
           width="100%"

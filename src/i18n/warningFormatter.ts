@@ -12,6 +12,10 @@ const MAX_LISTED_NAMES = 3;
 
 export type WarningFormatter = ReturnType<typeof createWarningFormatter>;
 
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function createWarningFormatter(t: TFunction, settings: Settings) {
   const { language } = settings;
   const { formatDate, formatDayAndTime } = createFormatter(t, settings);
@@ -23,9 +27,10 @@ export function createWarningFormatter(t: TFunction, settings: Settings) {
   function formatShortList(names: readonly string[]): string {
     const list = formatList(names.slice(0, MAX_LISTED_NAMES));
     const remainder = names.length - MAX_LISTED_NAMES;
-    return remainder > 0
+    // A fourth name is no longer than "and 1 more".
+    return remainder > 1
       ? t('warnings.truncatedList', { list, remainder, total: names.length })
-      : list;
+      : formatList(names);
   }
 
   function listTownshipNames({ townships }: CountyArea): string[] {
@@ -58,9 +63,12 @@ export function createWarningFormatter(t: TFunction, settings: Settings) {
     if (kind === 'earthquake') {
       return t('warnings.period.occurred', { start });
     }
-    return toEpochMs(onsetAt) > now
-      ? t('warnings.period.upcoming', { start, end })
-      : t('warnings.period.until', { end });
+    if (toEpochMs(onsetAt) <= now) {
+      return t('warnings.period.until', { end });
+    }
+    return getTaiwanDate(onsetAt) === getTaiwanDate(expiresAt)
+      ? `${start}–${formatTime(expiresAt)}`
+      : t('warnings.period.upcoming', { start, end });
   }
 
   /** "until today 20:00". */

@@ -25,6 +25,8 @@ import { useTheme } from '../../theme/ThemeContext';
 
 // The files are 128 units square, with a margin that wastes small sizes.
 const CROPPED_VIEW_BOX = '8 8 112 112';
+const RAINDROP_COLOR = '#C4E6FF';
+const DISC_COLORS = { day: '#4C8BC9', night: '#33437F', greyed: '#8E9195' };
 
 type SvgComponent = ComponentType<SvgProps>;
 
@@ -69,7 +71,12 @@ export function WeatherSymbol({
   const SymbolSvg = (isNight && symbols.night) || symbols.day;
   return (
     <View aria-hidden style={isGreyed && styles.greyed}>
-      <SymbolSvg width={size} height={size} viewBox={CROPPED_VIEW_BOX} />
+      <SymbolSvg
+        width={size}
+        height={size}
+        viewBox={CROPPED_VIEW_BOX}
+        color={RAINDROP_COLOR}
+      />
     </View>
   );
 }
@@ -79,7 +86,7 @@ export function WeatherDisc({
   ...symbol
 }: WeatherSymbolProps): ReactElement {
   const { isGreyed } = useTheme();
-  const skyColor = symbol.isNight ? '#33437F' : '#74A9D8';
+  const skyColor = symbol.isNight ? DISC_COLORS.night : DISC_COLORS.day;
   return (
     <View
       style={[
@@ -87,7 +94,7 @@ export function WeatherDisc({
         {
           width: size,
           height: size,
-          backgroundColor: isGreyed ? '#9A9DA1' : skyColor,
+          backgroundColor: isGreyed ? DISC_COLORS.greyed : skyColor,
         },
       ]}
     >
