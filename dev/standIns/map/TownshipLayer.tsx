@@ -18,14 +18,14 @@ const LIGHT_COLORS = {
   land: '#F1EADA',
   townshipBorder: '#DDD2B9',
   countyBorder: '#B5A583',
-  label: '#7A6F58',
+  label: '#6E644F',
 };
 const DARK_COLORS: typeof LIGHT_COLORS = {
-  sea: '#14232E',
-  land: '#2A2D31',
-  townshipBorder: '#3D4148',
-  countyBorder: '#666B73',
-  label: '#A0A4AB',
+  sea: '#16293A',
+  land: '#363B42',
+  townshipBorder: '#4A5058',
+  countyBorder: '#7A808A',
+  label: '#B8BCC2',
 };
 
 /** Below this scale, the names of urban townships overlap. */

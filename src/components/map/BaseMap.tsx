@@ -63,7 +63,7 @@ export function BaseMap({
       ]
     : [];
   // The phone draws a marker once per id, so a change of theme needs new ids.
-  const themedMarkers = [...markers, ...userMarkers].map((marker) => ({
+  const themedMarkers = [...userMarkers, ...markers].map((marker) => ({
     ...marker,
     id: `${marker.id}/${colors.accent}`,
   }));

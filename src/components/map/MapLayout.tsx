@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { VerticalGradient } from '../VerticalGradient';
 import { MapInsetContext, useHasMap } from './BaseMap';
 
 export const PANEL_RADIUS = 24;
@@ -27,6 +28,11 @@ export function MapLayout({
   const { colors, cardShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const isMapShown = useHasMap() && !isPanelExpanded;
+  // Separates the status bar and the header's chips from markers of the same colour.
+  const scrimStops = [
+    { offset: 0.7, color: colors.background, opacity: 0.7 },
+    { offset: 1, color: colors.background, opacity: 0 },
+  ];
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={isMapShown && styles.fill}>
@@ -35,7 +41,12 @@ export function MapLayout({
             <MapInsetContext value={PANEL_RADIUS}>{map}</MapInsetContext>
           </View>
         )}
-        <View style={[styles.header, { marginTop: insets.top }]}>{header}</View>
+        <View style={[styles.header, { paddingTop: insets.top + SPACE.sm }]}>
+          {isMapShown && (
+            <VerticalGradient stops={scrimStops} style={styles.scrim} />
+          )}
+          {header}
+        </View>
       </View>
       <View
         style={[
@@ -66,9 +77,10 @@ const styles = StyleSheet.create({
   header: {
     gap: SPACE.xs,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
+    paddingBottom: SPACE.sm,
     pointerEvents: 'box-none',
   },
+  scrim: { bottom: -SPACE.xl },
   panel: {
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,

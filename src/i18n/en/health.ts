@@ -13,12 +13,12 @@ export const health = {
     cold: 'Temperature {{value}}',
     uv: 'Index {{value}}',
     air: 'AQI {{value}}',
-    swing: '{{value}} from low to high',
+    swing: 'Range {{value}}',
   },
   tipForToday: 'For today: {{tip}}',
   disclaimer:
-    'General guidance, not medical advice. In an emergency, call 119.',
-  medicalMapText: 'Clinics and hospitals near you',
+    'General guidance, not medical advice.\nIn an emergency, call 119.',
+  medicalMapText: 'Care near you',
   education: { title: 'Learn', text: 'Weather and illness' },
   tile: {
     idle: 'Heat, cold, UV and air',

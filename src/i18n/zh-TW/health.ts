@@ -18,7 +18,7 @@ export const health: typeof english = {
     swing: '高低溫相差 {{value}}',
   },
   tipForToday: '今日提醒：{{tip}}',
-  disclaimer: '以上為一般保健建議，不能取代醫師診斷。緊急狀況請撥打 119。',
+  disclaimer: '以上為一般保健建議，不能取代醫師診斷。\n緊急狀況請撥打 119。',
   medicalMapText: '附近的診所與醫院',
   education: { title: '疾病衛教', text: '認識天氣與疾病' },
   tile: {

@@ -15,7 +15,6 @@ import {
   type HealthConcern,
 } from '../../domain/healthProfile';
 import { getThresholds } from '../../domain/healthRisk';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeContext';
@@ -30,7 +29,6 @@ export const HealthProfileScreen = observer(function HealthProfileScreen({
   const { colors } = useTheme();
   const { health } = useStores();
   const { formatValue } = useHealthFormatter();
-  const isCompact = useIsCompact();
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(healthPreferencesSchema),
@@ -94,7 +92,7 @@ export const HealthProfileScreen = observer(function HealthProfileScreen({
           <Fragment key={concern}>
             {index > 0 && <Divider />}
             <ToggleRow
-              icon={isCompact ? undefined : CONCERN_ICONS[concern]}
+              icon={CONCERN_ICONS[concern]}
               title={t(`health.concerns.${concern}`)}
               subtitle={t(`health.profile.thresholds.${concern}`, {
                 value: formatValue(

@@ -146,6 +146,8 @@ export const HealthShareScreen = observer(function HealthShareScreen({
             </FormField>
             <TextField
               label={t('health.share.note')}
+              multiline
+              submitBehavior="blurAndSubmit"
               maxLength={MAX_NOTE_LENGTH}
               value={note}
               onChangeText={setNote}

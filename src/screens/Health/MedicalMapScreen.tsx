@@ -18,6 +18,7 @@ import {
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
+import type { DeviceLocation } from '../../stores/PlaceStore';
 import { EmergencyButton } from './EmergencyButton';
 import { MedicalMapHeader } from './MedicalMapHeader';
 import { PanelSkeleton } from './MedicalPanel';
@@ -31,15 +32,15 @@ export const MedicalMapScreen = observer(function MedicalMapScreen({
   const { t } = useTranslation();
   const language = useLanguage();
   const { place } = useStores();
-  const [isLocating, setIsLocating] = useState(true);
+  // A copy, so that a failed background fix after a phone call does not replace the results.
+  const [location, setLocation] = useState<DeviceLocation | null>(null);
   const township = getTownship(route.params?.townshipCode ?? '');
-  const location = place.deviceLocation;
 
   useEffect(() => {
-    void place
-      .locateDevice({ shouldPrompt: false })
-      .then(() => setIsLocating(false));
-  }, [place]);
+    if (!township) {
+      void place.locateDevice({ shouldPrompt: false }).then(setLocation);
+    }
+  }, [place, township]);
 
   const renderHeader = (placeName: string) => (
     <MedicalMapHeader
@@ -63,14 +64,14 @@ export const MedicalMapScreen = observer(function MedicalMapScreen({
       />
     );
   }
-  if (isLocating) {
+  if (!location) {
     return (
       <MapLayout header={renderHeader(t('common.place.locating'))} map={null}>
         <PanelSkeleton />
       </MapLayout>
     );
   }
-  if (location?.status === 'located') {
+  if (location.status === 'located') {
     return (
       <MedicalSearch
         origin={location.position}
@@ -81,14 +82,17 @@ export const MedicalMapScreen = observer(function MedicalMapScreen({
   }
   return (
     <DistrictPrompt
+      onLocate={setLocation}
       onSelect={({ code }) => navigation.setParams({ townshipCode: code })}
     />
   );
 });
 
 const DistrictPrompt = observer(function DistrictPrompt({
+  onLocate,
   onSelect,
 }: {
+  onLocate: (location: DeviceLocation) => void;
   onSelect: (township: Township) => void;
 }) {
   const { t } = useTranslation();
@@ -97,7 +101,7 @@ const DistrictPrompt = observer(function DistrictPrompt({
   const homeTownship = getTownship(place.current?.townshipCode ?? '');
 
   async function locateDevice(): Promise<void> {
-    await place.locateDevice({ shouldPrompt: true });
+    onLocate(await place.locateDevice({ shouldPrompt: true }));
   }
 
   return (

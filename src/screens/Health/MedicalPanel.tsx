@@ -28,7 +28,7 @@ import { MedicalPlaceList } from './MedicalPlaceList';
 
 const PREVIEW_ROW_COUNT = 3;
 const SHEET_HEIGHT_RATIO = 0.8;
-const OPEN_DRAG_DISTANCE = 12;
+const TAP_TOLERANCE_POINTS = 12;
 
 export function PanelHeader({
   title,
@@ -102,9 +102,11 @@ export function ResultsPanel({
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   const [dragResponder] = useState(() =>
     PanResponder.create({
+      // A tap or an upward drag opens the sheet.
       onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
       onPanResponderRelease: (_, { dy }) => {
-        if (dy < OPEN_DRAG_DISTANCE) {
+        if (dy < TAP_TOLERANCE_POINTS) {
           sheetRef.current?.open();
         }
       },
@@ -185,7 +187,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
   },
   headerSpacer: { height: SPACE.sm },
-  title: { flex: 1 },
+  title: { flex: 1, userSelect: 'none' },
   message: { flexGrow: 0 },
   messageContent: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xl },
   handle: {

@@ -7,7 +7,6 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SpringPressable } from '../../components/SpringPressable';
 import { getDialerUrl, type NearbyMedicalPlace } from '../../domain/medical';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { formatDistance, joinParts } from '../../i18n/formatter';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
@@ -57,14 +56,13 @@ function MedicalPlaceRow({
 >): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
   const openUrl = useOpenUrl();
   const { name, category, distanceKm, phone } = place;
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
-          icon={isCompact ? undefined : CATEGORY_ICONS[category]}
+          icon={CATEGORY_ICONS[category]}
           title={name}
           subtitle={joinParts(
             t(`medical.categories.${category}`),
@@ -79,7 +77,7 @@ function MedicalPlaceRow({
         <SpringPressable
           aria-label={t('medical.call', { name })}
           onPress={() => openUrl(getDialerUrl(phone))}
-          style={[styles.call, { borderColor: colors.divider }]}
+          style={[styles.call, { backgroundColor: colors.inset }]}
         >
           <Icon name="phone" size={20} color={colors.accent} />
         </SpringPressable>
@@ -103,7 +101,6 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
     borderRadius: RADIUS.pill,
   },
   source: { paddingVertical: SPACE.md },

@@ -113,7 +113,11 @@ export const MedicalSearch = observer(function MedicalSearch({
       return (
         <View style={styles.selection}>
           <PanelHeader
-            title={t('medical.selected', { count: selectedPlaces.length })}
+            title={
+              selectedPlaces.length === 1
+                ? t('medical.selected')
+                : t('medical.sharedAddress', { total: selectedPlaces.length })
+            }
           >
             <IconButton
               icon="close"

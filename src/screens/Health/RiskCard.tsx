@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    columnGap: 6,
     minHeight: 20,
   },
   meter: { flexDirection: 'row', gap: 3 },

@@ -31,9 +31,9 @@ export function RiskHeader({
       accessible
       role="heading"
       aria-label={[title, levelText, detail].filter(Boolean).join(', ')}
-      style={[styles.header, isCompact && styles.compactHeader]}
+      style={styles.header}
     >
-      <IconBadge name={CONCERN_ICONS[concern]} />
+      {!isCompact && <IconBadge name={CONCERN_ICONS[concern]} />}
       <View style={styles.texts}>
         <AppText variant="strong">{title}</AppText>
         {detail ? (
@@ -50,7 +50,6 @@ export function RiskHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  compactHeader: { alignItems: 'flex-start' },
   texts: { flex: 1 },
   compactPill: { alignSelf: 'flex-start', marginTop: SPACE.xs },
 });

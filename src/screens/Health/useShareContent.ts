@@ -12,7 +12,7 @@ import {
 } from '../../domain/healthProfile';
 import type { RiskLevel } from '../../domain/healthRisk';
 import { getTaiwanDate } from '../../domain/taiwanTime';
-import type { WeatherSnapshot } from '../../domain/weather';
+import { isSnapshotStale, type WeatherSnapshot } from '../../domain/weather';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
 import { joinParts } from '../../i18n/formatter';
@@ -102,8 +102,12 @@ function selectRisks(
 ): PeriodRisk[] | null {
   const concerns =
     draft.mode === 'tip' ? [draft.concern] : [...HEALTH_CONCERNS];
+  // A recipient cannot see that the data is greyed, so old observations are not sent as "now".
+  const weather = isSnapshotStale(snapshot, now)
+    ? { ...snapshot, tempC: null, feelsLikeC: null, uv: null, aqi: null }
+    : snapshot;
   const outlook = buildHealthOutlook(
-    snapshot,
+    weather,
     { concerns, ageGroup: draft.ageGroup },
     now,
   );

@@ -88,7 +88,7 @@ describe('Health', () => {
       settings: { temperatureUnit: 'fahrenheit' },
     });
 
-    expect(screen.getByText('14.4° from low to high')).toBeOnTheScreen();
+    expect(screen.getByText('Range 14.4°')).toBeOnTheScreen();
     expect(screen.getByText(/^A swing of 14.4°F or more/)).toBeOnTheScreen();
   });
 

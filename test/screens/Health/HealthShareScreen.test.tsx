@@ -86,6 +86,17 @@ describe('Health share', () => {
     );
   });
 
+  it('shares the forecast in place of an observation over 6 hours old', async () => {
+    const services = await openShare({
+      fetchedAt: '2027-07-14T02:00:00+08:00',
+      feelsLikeC: 27,
+    });
+
+    expect((await shareCard(services)).message).toContain(
+      'Today · Feels like 31°',
+    );
+  });
+
   it('cannot share a topic without data', async () => {
     await openShare({ aqi: null, daily: createDays({ aqi: null }) });
 

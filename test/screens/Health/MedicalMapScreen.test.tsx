@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../src/domain/taiwanTime';
 import { DAAN_POSITION, createFakeServices } from '../../support/fakeServices';
 import { createMedicalPlace } from '../../support/medicalPlaces';
@@ -161,6 +161,27 @@ describe('Medical map', () => {
     await pressByRole('button', 'Use my location');
 
     expect(screen.getByText('Near you')).toBeOnTheScreen();
+  });
+
+  it('searches around the phone once the user allows location', async () => {
+    const services = createServices();
+    services.location.permission = 'requestable';
+    await openMap(services);
+
+    await pressByRole('button', 'Use my location');
+
+    expect(screen.getByText('1 within 5 km')).toBeOnTheScreen();
+  });
+
+  it('keeps the results when a later position fix fails', async () => {
+    const services = createServices();
+    const stores = await loadOnboardedStores(services);
+    await renderApp(stores, 'MedicalMap');
+
+    services.location.position = null;
+    await act(() => stores.place.locateDevice({ shouldPrompt: false }));
+
+    expect(screen.getByText('1 within 5 km')).toBeOnTheScreen();
   });
 
   it('loads on Retry after a failure', async () => {
