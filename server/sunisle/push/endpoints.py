@@ -9,7 +9,7 @@ from sunisle.push.service import Broadcaster, PushService
 
 # React Native hides ping frames, so the app needs a message to detect a dead connection.
 HEARTBEAT_INTERVAL_SECONDS = 25
-SEND_TIMEOUT_SECONDS = 20
+MAX_QUEUED_MESSAGE_COUNT = 16
 MAX_CLIENT_MESSAGE_LENGTH = 1024
 
 
@@ -36,12 +36,9 @@ router = APIRouter(lifespan=run_heartbeat)
 
 
 async def send_messages(websocket: WebSocket, queue: asyncio.Queue[str]) -> None:
-    """Return when the client disconnects, or stops reading for SEND_TIMEOUT_SECONDS."""
-    with suppress(TimeoutError, WebSocketDisconnect):
+    with suppress(WebSocketDisconnect):
         while True:
-            document = await queue.get()
-            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-                await websocket.send_text(document)
+            await websocket.send_text(await queue.get())
 
 
 async def discard_messages(websocket: WebSocket) -> None:
@@ -62,16 +59,22 @@ async def stream_warnings(websocket: WebSocket) -> None:
         return
 
     # Each connection has its own queue and sender, so a slow client delays only itself.
-    queue: asyncio.Queue[str] = asyncio.Queue()
-    queue.put_nowait(TokenMessage(token=token).model_dump_json())
-    push_service.on_message(queue.put_nowait)
-    tasks = [
-        asyncio.create_task(send_messages(websocket, queue)),
-        asyncio.create_task(discard_messages(websocket)),
-    ]
+    queue: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_MESSAGE_COUNT)
+    sender = asyncio.create_task(send_messages(websocket, queue))
+    receiver = asyncio.create_task(discard_messages(websocket))
+
+    def enqueue_message(document: str) -> None:
+        if queue.full():
+            # The client has stopped reading. It fetches the list when it reconnects.
+            sender.cancel()
+        else:
+            queue.put_nowait(document)
+
+    enqueue_message(TokenMessage(token=token).model_dump_json())
+    push_service.on_message(enqueue_message)
     try:
-        await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+        await asyncio.wait((sender, receiver), return_when=asyncio.FIRST_COMPLETED)
     finally:
         push_service.unregister()
-        for task in tasks:
-            task.cancel()
+        sender.cancel()
+        receiver.cancel()

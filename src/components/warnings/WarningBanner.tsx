@@ -36,13 +36,14 @@ export const WarningBanner = observer(function WarningBanner({
 
   if (warning) {
     const township = getTownship(townshipCode);
-    const count =
-      others.length > 0 &&
-      t('warnings.moreCount', { remainder: others.length });
+    const remainder = others.length;
+    const count = {
+      text: `+${remainder}`,
+      accessibleText: t('warnings.moreCount', { remainder }),
+    };
     const summary = joinParts(
       township && formatTownshipName(township, language),
       formatter.formatPeriod(warning, clock.now),
-      count,
     );
     return (
       <WarningStrip
@@ -51,6 +52,7 @@ export const WarningBanner = observer(function WarningBanner({
         title={formatter.formatTitle(warning)}
         accessibleTitle={formatter.formatAccessibleTitle(warning)}
         details={[summary, problem && problem.title]}
+        count={remainder > 0 ? count : undefined}
         onPress={openList}
       />
     );
@@ -59,6 +61,8 @@ export const WarningBanner = observer(function WarningBanner({
     return (
       <WarningStrip
         icon="help-circle-outline"
+        tone="moderate"
+        isSubdued
         title={problem.title}
         details={[problem.detail]}
         onPress={openList}
@@ -72,6 +76,7 @@ export const WarningBanner = observer(function WarningBanner({
     return (
       <WarningStrip
         icon="timer-sand"
+        isSubdued
         title={t('warnings.check.checking')}
         onPress={openList}
       />
@@ -81,6 +86,8 @@ export const WarningBanner = observer(function WarningBanner({
   return (
     <WarningStrip
       icon="shield-check-outline"
+      tone="low"
+      isSubdued
       title={joinParts(
         t('warnings.none.here'),
         total > 0 && t('warnings.none.elsewhere', { total }),

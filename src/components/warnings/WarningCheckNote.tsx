@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { joinParts } from '../../i18n/formatter';
 import { Note } from '../Note';
 import { useCheckProblem } from './useCheckProblem';
 
@@ -11,7 +10,7 @@ export const WarningCheckNote = observer(function WarningCheckNote() {
       <Note
         icon="help-circle-outline"
         tone="moderate"
-        text={joinParts(problem.title, problem.detail)}
+        text={[problem.title, problem.detail].filter(Boolean).join('\n')}
       />
     )
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../theme/colors';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { addOpacity, type Tone } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
@@ -13,8 +14,11 @@ interface WarningStripProps {
   /** Replaces `title` for screen readers. */
   accessibleTitle?: string;
   details?: (string | false | null)[];
-  /** Omit it for the colours of a card. */
+  /** Shown in a pill beside the chevron. */
+  count?: { text: string; accessibleText: string };
   tone?: Tone;
+  /** Colours only the icon with `tone`, and leaves the strip a plain card. */
+  isSubdued?: boolean;
   onPress: () => void;
 }
 
@@ -24,50 +28,80 @@ export function WarningStrip({
   title,
   accessibleTitle = title,
   details = [],
-  tone,
+  count,
+  tone = 'neutral',
+  isSubdued = false,
   onPress,
 }: WarningStripProps): ReactElement {
   const { colors, cardShadow } = useTheme();
-  const { text, background } = tone
-    ? colors.tones[tone]
-    : { text: colors.secondaryText, background: colors.card };
+  const isCompact = useIsCompact();
+  const toneColors = colors.tones[tone];
+  const backgroundColor = isSubdued ? colors.card : toneColors.background;
+  const titleColor = isSubdued ? colors.text : toneColors.text;
+  const detailColor = isSubdued ? colors.secondaryText : toneColors.text;
   const lines = details.filter((line) => typeof line === 'string');
-  const hasDetails = lines.length > 0;
+  const label = [accessibleTitle, ...lines, count?.accessibleText];
+
+  const texts = (
+    <View style={!isCompact && styles.fill}>
+      <AppText
+        variant={lines.length > 0 ? 'strong' : 'detail'}
+        color={titleColor}
+      >
+        {title}
+      </AppText>
+      {lines.map((line) => (
+        <AppText key={line} variant="detail" color={detailColor}>
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
   return (
     <SpringPressable
-      aria-label={[accessibleTitle, ...lines].join(', ')}
+      aria-label={label.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[
-        styles.strip,
-        { backgroundColor: background, boxShadow: cardShadow },
-      ]}
+      style={[styles.strip, { backgroundColor, boxShadow: cardShadow }]}
     >
-      <Icon name={icon} size={hasDetails ? 26 : 20} color={text} />
-      <View style={styles.texts}>
-        <AppText variant={hasDetails ? 'strong' : 'detail'} color={text}>
-          {title}
-        </AppText>
-        {lines.map((line) => (
-          <AppText key={line} variant="detail" color={text}>
-            {line}
-          </AppText>
-        ))}
+      <View style={styles.row}>
+        <View style={[styles.icon, { backgroundColor: toneColors.background }]}>
+          <Icon name={icon} size={24} color={toneColors.text} />
+        </View>
+        {isCompact ? <View style={styles.fill} /> : texts}
+        {count && (
+          <View
+            style={[
+              styles.count,
+              { borderColor: addOpacity(detailColor, 0.5) },
+            ]}
+          >
+            <AppText variant="label" color={detailColor}>
+              {count.text}
+            </AppText>
+          </View>
+        )}
+        <Icon name="chevron-right" color={detailColor} />
       </View>
-      <Icon name="chevron-right" color={text} />
+      {isCompact && texts}
     </SpringPressable>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
+    gap: SPACE.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.md,
+    paddingHorizontal: SPACE.md,
     paddingVertical: 10,
     borderRadius: RADIUS.card,
   },
-  texts: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  icon: { padding: 6, borderRadius: RADIUS.inset },
+  count: {
+    marginRight: -SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -65,6 +65,11 @@ export const warnings = {
     message: 'It has expired or been lifted.',
     action: 'See current warnings',
   },
+  unconfirmed: {
+    title: 'This warning may have ended',
+    message:
+      'It could also have been extended. Stay careful until you can check again.',
+  },
   advice: {
     heavy_rain: {
       first: 'Stay away from rivers, slopes and underpasses.',

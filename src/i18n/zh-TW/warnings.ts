@@ -35,7 +35,7 @@ export const warnings: typeof english = {
     here: '這裡目前沒有警特報',
     elsewhere: '其他地區 {{total}} 則',
     title: '全臺目前沒有警特報',
-    message: '加入學校、漁場或行程，警特報涵蓋這些地點時，晴嶼就會通知你。',
+    message: '加入學校、漁業地點或行程，警特報涵蓋這些地點時，晴嶼就會通知你。',
   },
   sections: {
     savedPlaces: '你關注的地點',
@@ -64,6 +64,10 @@ export const warnings: typeof english = {
     title: '這則警特報已結束',
     message: '有效時間已過，或氣象署已解除。',
     action: '查看目前的警特報',
+  },
+  unconfirmed: {
+    title: '這則警特報可能已結束',
+    message: '氣象署也可能已延長時間，確認之前請保持警覺。',
   },
   advice: {
     heavy_rain: {

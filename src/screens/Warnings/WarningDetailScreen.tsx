@@ -47,9 +47,9 @@ const WarningDetail = observer(function WarningDetail({
       </Card>
       <Card title={t('warnings.detail.area')}>
         {groupByCounty(warning.townshipCodes).map((area) => (
-          <View key={area.county.en} accessible>
+          <View key={area.county.en} accessible style={styles.county}>
             <AppText variant="strong">{area.county[language]}</AppText>
-            <AppText variant="detail" isMuted>
+            <AppText variant="detail" isMuted style={styles.townships}>
               {area.isWholeCounty
                 ? t('warnings.detail.wholeCounty')
                 : formatter.formatList(formatter.listTownshipNames(area))}
@@ -89,16 +89,19 @@ export const WarningDetailScreen = observer(function WarningDetailScreen({
   if (warning) {
     return <WarningDetail warning={warning} />;
   }
+  const { status } = warnings.getCheck();
+  // Without a complete check, a warning past its end time may have been extended.
+  const outcome = status === 'checked' ? 'ended' : 'unconfirmed';
   return (
     <Screen title={t('warnings.title')} onRefresh={() => warnings.refresh()}>
       <WarningCheckNote />
-      {warnings.getCheck().status === 'checking' ? (
+      {status === 'checking' ? (
         <SkeletonCard />
       ) : (
         <EmptyState
-          icon="check"
-          title={t('warnings.ended.title')}
-          message={t('warnings.ended.message')}
+          icon={outcome === 'ended' ? 'check' : 'help-circle-outline'}
+          title={t(`warnings.${outcome}.title`)}
+          message={t(`warnings.${outcome}.message`)}
         >
           <Button
             label={t('warnings.ended.action')}
@@ -113,4 +116,12 @@ export const WarningDetailScreen = observer(function WarningDetailScreen({
 const styles = StyleSheet.create({
   advice: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
   adviceText: { flex: 1 },
+  county: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  townships: { flexShrink: 1 },
 });

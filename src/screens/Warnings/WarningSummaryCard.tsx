@@ -11,6 +11,7 @@ import { listAffectedPlaceNames } from '../../domain/warningDelivery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
 import { useWarningFormatter } from '../../hooks/useWarningFormatter';
+import { capitalize } from '../../i18n/warningFormatter';
 import { addOpacity } from '../../theme/colors';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
@@ -27,7 +28,7 @@ function describeTiming(
   }
   if (toEpochMs(onsetAt) > now) {
     const starts = { label: 'starts', instant: onsetAt } as const;
-    return { phase: 'upcoming', times: [issued, starts, expires] } as const;
+    return { phase: 'upcoming', times: [starts, expires, issued] } as const;
   }
   return { phase: 'inForce', times: [issued, expires] } as const;
 }
@@ -69,7 +70,7 @@ export const WarningSummaryCard = observer(function WarningSummaryCard({
               {t(`warnings.detail.${label}`)}
             </AppText>
             <AppText variant="strong" color={text}>
-              {formatDayAndTime(instant, clock.now)}
+              {capitalize(formatDayAndTime(instant, clock.now))}
             </AppText>
           </View>
         ))}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/Card';
@@ -11,7 +11,6 @@ import { useCheckProblem } from '../../components/warnings/useCheckProblem';
 import { WarningCheckNote } from '../../components/warnings/WarningCheckNote';
 import { WarningRow } from '../../components/warnings/WarningRow';
 import { formatTownship, getTownship } from '../../domain/townships';
-import type { Warning } from '../../domain/warning';
 import { listAffectedPlaceNames } from '../../domain/warningDelivery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -21,7 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 type ListItem =
   | { type: 'section' | 'empty'; id: string; text: string }
-  | { type: 'warning'; id: string; warning: Warning; placeLabel?: string };
+  | { type: 'warning'; id: string; row: ComponentProps<typeof WarningRow> };
 
 /** The township's warnings, then those of saved places, then the rest; each appears once. */
 function useListItems(townshipCode: string | undefined): ListItem[] {
@@ -38,14 +37,15 @@ function useListItems(townshipCode: string | undefined): ListItem[] {
   const saved: ListItem[] = [];
   const others: ListItem[] = [];
   for (const warning of warnings.active) {
-    const item = { type: 'warning', id: warning.id, warning } as const;
+    const item = { type: 'warning', id: warning.id } as const;
     const names = listAffectedPlaceNames(warning, watchedPlaces, clock.now);
     if (township && warning.townshipCodes.includes(township.code)) {
-      local.push(item);
+      local.push({ ...item, row: { warning } });
     } else if (names.length > 0) {
-      saved.push({ ...item, placeLabel: formatShortList(names) });
+      const placeLabel = formatShortList(names);
+      saved.push({ ...item, row: { warning, placeLabel } });
     } else {
-      others.push(item);
+      others.push({ ...item, row: { warning, isSubdued: true } });
     }
   }
   if (
@@ -80,7 +80,7 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
     case 'empty':
       return <Note icon="shield-check-outline" tone="low" text={item.text} />;
     case 'warning':
-      return <WarningRow warning={item.warning} placeLabel={item.placeLabel} />;
+      return <WarningRow {...item.row} />;
   }
 }
 
