@@ -1,0 +1,11 @@
+import type { IconName } from '../../components/Icon';
+import type { Activity } from '../../domain/trip';
+
+export const ACTIVITY_ICONS: Record<Activity, IconName> = {
+  mountain: 'hiking',
+  water: 'kayaking',
+  stargazing: 'star-four-points-outline',
+  festival: 'firework',
+  event: 'ticket-outline',
+  other: 'map-marker-outline',
+};

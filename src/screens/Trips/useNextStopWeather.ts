@@ -1,0 +1,30 @@
+import { getStopForecast, type StopWeather } from '../../domain/stopForecast';
+import type { Trip, TripStop } from '../../domain/trip';
+import { findNextStop } from '../../domain/tripSchedule';
+import { isForecastStale, isSnapshotStale } from '../../domain/weather';
+import { useSnapshot } from '../../hooks/useRemote';
+import { useStores } from '../../hooks/useStores';
+import { getRemoteData } from '../../stores/RemoteCache';
+
+/**
+ * The next stop of `trip` and its weather. A summary has no room to state the
+ * data's age, so outdated weather is null. The caller must be an `observer`.
+ */
+export function useNextStopWeather(trip: Trip | null): {
+  stop: TripStop | null;
+  weather: StopWeather | null;
+} {
+  const { now } = useStores().clock;
+  const stop = trip && findNextStop(trip, now);
+  const snapshot = getRemoteData(useSnapshot(stop));
+  if (
+    !stop ||
+    !snapshot ||
+    isSnapshotStale(snapshot, now) ||
+    isForecastStale(snapshot.dataSources.forecast, now)
+  ) {
+    return { stop, weather: null };
+  }
+  const forecast = getStopForecast(stop, snapshot, now);
+  return { stop, weather: forecast.status === 'available' ? forecast : null };
+}
