@@ -123,6 +123,16 @@ const campusScenes: Scene[] = [
 
 const searchScenes: Scene[] = [
   {
+    name: 'campus-search-selected',
+    async prepare(page) {
+      await openSearch(page, '');
+      await page.getByRole('radio', { name: 'Elementary' }).click();
+      await page
+        .getByRole('button', { name: 'Longan Elementary', exact: true })
+        .click();
+    },
+  },
+  {
     name: 'campus-search-nearby',
     async prepare(page) {
       await openSearch(page, '');

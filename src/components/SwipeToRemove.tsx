@@ -9,7 +9,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
-const ACTION_WIDTH = 96;
+/** Fits the label at the largest text size. */
+const ACTION_WIDTH = 112;
+const OPEN_OFFSET = -(ACTION_WIDTH + SPACE.sm);
 const DRAG_THRESHOLD = 12;
 /** How far ahead a release's velocity is projected, so that a flick counts. */
 const PROJECTION_SECONDS = 0.1;
@@ -29,21 +31,19 @@ export function SwipeToRemove({
   children,
 }: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, textScale } = useTheme();
+  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(0));
   const [isOpen, setIsOpen] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
   const isSwiped = isOpen || isDragging;
-  const actionWidth = ACTION_WIDTH * Math.sqrt(textScale);
-  const openOffset = -(actionWidth + SPACE.sm);
-  const startOffset = isOpen ? openOffset : 0;
+  const startOffset = isOpen ? OPEN_OFFSET : 0;
 
   function settle(shouldOpen: boolean): void {
     setIsDragging(false);
     setIsOpen(shouldOpen);
     Animated.timing(offset, {
-      toValue: shouldOpen ? openOffset : 0,
+      toValue: shouldOpen ? OPEN_OFFSET : 0,
       duration: isMotionReduced ? 0 : 180,
       useNativeDriver: true,
     }).start();
@@ -60,22 +60,19 @@ export function SwipeToRemove({
     onDeactivate: ({ translationX, velocityX }) =>
       settle(
         startOffset + translationX + velocityX * PROJECTION_SECONDS <
-          openOffset / 2,
+          OPEN_OFFSET / 2,
       ),
   });
 
   const opacity = offset.interpolate({
-    inputRange: [openOffset / 2, 0],
+    inputRange: [OPEN_OFFSET / 2, 0],
     outputRange: [1, 0],
     extrapolate: 'clamp',
   });
   const { text, background } = colors.tones.warning;
   return (
     <View>
-      <Animated.View
-        aria-hidden={!isOpen}
-        style={[styles.action, { width: actionWidth, opacity }]}
-      >
+      <Animated.View aria-hidden={!isOpen} style={[styles.action, { opacity }]}>
         <SpringPressable
           aria-label={label}
           focusable={isOpen}
@@ -106,7 +103,13 @@ export function SwipeToRemove({
 }
 
 const styles = StyleSheet.create({
-  action: { position: 'absolute', top: 0, right: 0, bottom: 0 },
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ACTION_WIDTH,
+  },
   button: {
     flex: 1,
     alignItems: 'center',

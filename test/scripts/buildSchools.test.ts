@@ -1,5 +1,12 @@
-import { parseSchoolTable } from '../../scripts/readSchoolTable';
+import {
+  parseSchoolTable,
+  readSchoolTable,
+} from '../../scripts/readSchoolTable';
 import { createSchoolRows } from '../../scripts/schoolRows';
+import bundledRows from '../../src/data/generated/schools.json';
+
+const REFERENCE_DIRECTORY = process.env.SUNISLE_REFERENCE_DATA_DIRECTORY;
+const itWithReferenceData = REFERENCE_DIRECTORY ? it : it.skip;
 
 const HEADER = 'id,level,name_zh,name_en,town_code,lat,lon';
 const ROW = '012345,elementary,市立晴嶼國小,,63000030,25.0123456,121.5';
@@ -9,6 +16,12 @@ function buildRows(...lines: string[]) {
 }
 
 describe('school directory build', () => {
+  itWithReferenceData('reproduces the bundled directory', () => {
+    const tableRows = readSchoolTable(`${REFERENCE_DIRECTORY}/schools.csv`);
+
+    expect(createSchoolRows(tableRows)).toEqual(bundledRows);
+  });
+
   it('converts a table row', () => {
     expect(buildRows(ROW)).toEqual([
       ['012345', 'elementary', '晴嶼國小', null, '63000030', 25.01235, 121.5],

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
@@ -41,40 +41,24 @@ export function TimeChart({
           {title}
         </AppText>
         <View aria-hidden style={styles.legend}>
-          <LegendEntry label={legend.line}>
-            <Line
-              x1={1}
-              x2={15}
-              y1={6}
-              y2={6}
-              stroke={colors.accent}
-              strokeWidth={2.5}
-              strokeLinecap="round"
-            />
-          </LegendEntry>
-          <LegendEntry label={legend.dashedLine}>
-            <Line
-              x1={1}
-              x2={15}
-              y1={6}
-              y2={6}
-              stroke={colors.wind}
-              strokeWidth={2}
-              strokeDasharray={DASH_PATTERN}
-              strokeLinecap="round"
-            />
-          </LegendEntry>
-          <LegendEntry label={legend.bars}>
-            <Line
-              x1={12}
-              x2={12}
-              y1={0}
-              y2={12}
-              stroke={colors.rain}
-              strokeWidth={6}
-              opacity={0.7}
-            />
-          </LegendEntry>
+          <LegendEntry
+            label={legend.line}
+            stroke={colors.accent}
+            strokeWidth={2.5}
+          />
+          <LegendEntry
+            label={legend.dashedLine}
+            stroke={colors.wind}
+            strokeWidth={2}
+            strokeDasharray={DASH_PATTERN}
+          />
+          <LegendEntry
+            label={legend.bars}
+            stroke={colors.rain}
+            strokeWidth={6}
+            opacity={0.7}
+            d="M12 3V9"
+          />
         </View>
       </View>
       <View
@@ -99,18 +83,15 @@ export function TimeChart({
 
 function LegendEntry({
   label,
-  children,
-}: {
-  label: string | undefined;
-  children: ReactElement;
-}): ReactElement | null {
+  ...swatch
+}: PathProps & { label: string | undefined }): ReactElement | null {
   if (label === undefined) {
     return null;
   }
   return (
     <View style={styles.legendEntry}>
       <Svg width={16} height={12}>
-        {children}
+        <Path d="M1 6H15" strokeLinecap="round" {...swatch} />
       </Svg>
       <AppText variant="caption" isMuted>
         {label}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { Note } from '../../components/Note';
 import { Skeleton } from '../../components/Skeleton';
+import { SpringPressable } from '../../components/SpringPressable';
 import { WarningBadge } from '../../components/warnings/WarningBadge';
 import {
   OutdatedNote,
@@ -50,7 +51,6 @@ export const SchoolCard = observer(function SchoolCard({
       </SchoolHeader>
       <Divider />
       <Skeleton height={40} />
-      <Skeleton height={36} />
     </>
   );
   return (
@@ -58,7 +58,11 @@ export const SchoolCard = observer(function SchoolCard({
       // A failed card holds the Retry button, so it cannot be a button itself.
       onPress={hasFailed ? undefined : onPress}
     >
-      {hasFailed && <SchoolHeader savedSchool={savedSchool} />}
+      {hasFailed && (
+        <SpringPressable onPress={onPress}>
+          <SchoolHeader savedSchool={savedSchool} />
+        </SpringPressable>
+      )}
       <SnapshotView state={state} skeleton={skeleton} isInline>
         {(snapshot) => (
           <>
@@ -80,7 +84,11 @@ export const SchoolCard = observer(function SchoolCard({
       <WarningBadge
         townshipCode={school.townshipCode}
         fallback={
-          headline && <Note icon={headline.icon} text={headline.sentence} />
+          state.status === 'loading' ? (
+            <Skeleton height={36} />
+          ) : (
+            headline && <Note icon={headline.icon} text={headline.sentence} />
+          )
         }
       />
       <OutdatedNote state={state} />
@@ -120,6 +128,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.sm,
+    minHeight: DISC_SIZE,
   },
   names: { flexGrow: 1, flexShrink: 1 },
   weather: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

@@ -29,17 +29,19 @@ export function SchoolList({
   const { t } = useTranslation();
   return (
     <>
-      <View style={styles.header}>
-        <AppText
-          variant="cardTitle"
-          role="heading"
-          aria-live="polite"
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {action}
-      </View>
+      {schools.length > 0 && (
+        <View style={styles.header}>
+          <AppText
+            variant="cardTitle"
+            role="heading"
+            aria-live="polite"
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {action}
+        </View>
+      )}
       <FlatList
         // A new best match scrolls the list back to its top.
         key={schools[0]?.id}

@@ -40,7 +40,7 @@ export const SchoolRow = observer(function SchoolRow({
           subtitle={joinParts(
             name !== school.name && school.name,
             // One name can serve two levels, so the level shows unless the name states it.
-            !name.includes(level) && level,
+            !name.toLowerCase().includes(level.toLowerCase()) && level,
             formatSchoolTownship(school, language),
             distance,
           )}

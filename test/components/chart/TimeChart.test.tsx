@@ -33,6 +33,10 @@ function renderChart(values: (number | null)[]) {
   });
 }
 
+function getDrawingProps() {
+  return screen.getByRole('img').findAllByType(Path)[0].props;
+}
+
 function dragTo(x: number) {
   act(() => fireGestureHandler(getByGestureTestId('chart-drag'), [{ x }]));
 }
@@ -62,11 +66,11 @@ describe('TimeChart', () => {
 
   it('does not render the drawing again during a drag', () => {
     renderChart([16, 18, 22]);
-    const expectedProps = screen.UNSAFE_getAllByType(Path)[0].props;
+    const expectedProps = getDrawingProps();
 
     dragTo(170);
 
-    expect(screen.UNSAFE_getAllByType(Path)[0].props).toBe(expectedProps);
+    expect(getDrawingProps()).toBe(expectedProps);
   });
 
   it('has no value labels when every value is missing', () => {

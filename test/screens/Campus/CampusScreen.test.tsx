@@ -9,10 +9,11 @@ import { createHours } from '../../support/snapshots';
 import { createWarning } from '../../support/warnings';
 import { pressControl, renderCampus } from './renderCampus';
 
-const mockLoadDirectory = jest.fn(() => []);
-jest.mock('../../../src/data/generated/schools.json', () =>
-  mockLoadDirectory(),
-);
+let mockIsDirectoryLoaded = false;
+jest.mock('../../../src/data/generated/schools.json', () => {
+  mockIsDirectoryLoaded = true;
+  return [];
+});
 
 function swipeCard(translationX: number) {
   act(() =>
@@ -140,6 +141,6 @@ describe('Campus tile on Home', () => {
   it('does not evaluate the school directory', async () => {
     await renderCampus(null);
 
-    expect(mockLoadDirectory).not.toHaveBeenCalled();
+    expect(mockIsDirectoryLoaded).toBe(false);
   });
 });
