@@ -18,7 +18,7 @@ import {
 import { useRemote } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
 import { formatDistance, formatNumber, joinParts } from '../../i18n/formatter';
-import type { MapViewHandle } from '../../services/map';
+import type { MapRegion, MapViewHandle } from '../../services/map';
 import { getRemoteData } from '../../stores/RemoteCache';
 import { SPACE } from '../../theme/metrics';
 import { CATEGORY_ICONS } from './icons';
@@ -31,6 +31,7 @@ import {
 import { MedicalPlaceList } from './MedicalPlaceList';
 
 const SELECTION_RADIUS_KM = 0.5;
+const HEADER_OFFSET_RATIO = 0.16;
 
 interface MedicalSearchProps {
   origin: Coordinates;
@@ -67,7 +68,7 @@ export const MedicalSearch = observer(function MedicalSearch({
 
   function widenSearch(newRadiusKm: number): void {
     setRadiusKm(newRadiusKm);
-    mapRef.current?.animateToRegion(createRegion(origin, newRadiusKm));
+    mapRef.current?.animateToRegion(createSearchRegion(origin, newRadiusKm));
   }
 
   function renderPanel(): ReactNode {
@@ -143,7 +144,7 @@ export const MedicalSearch = observer(function MedicalSearch({
         <ClusteredMap
           ref={mapRef}
           accessibilityLabel={t('medical.title')}
-          initialRegion={createRegion(origin, DEFAULT_RADIUS_KM)}
+          initialRegion={createSearchRegion(origin, DEFAULT_RADIUS_KM)}
           points={places}
           getLabel={({ name }) => name}
           getIcon={({ category }) => CATEGORY_ICONS[category]}
@@ -158,6 +159,12 @@ export const MedicalSearch = observer(function MedicalSearch({
     </MapLayout>
   );
 });
+
+/** Centres `origin` in the part of the map that the floating header leaves visible. */
+function createSearchRegion(origin: Coordinates, radiusKm: number): MapRegion {
+  const region = createRegion(origin, radiusKm);
+  return { ...region, lat: region.lat + region.latDelta * HEADER_OFFSET_RATIO };
+}
 
 function EmptyPanel({
   title,
