@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import type { Species } from '../../domain/species';
+import type { Spot, SpotPosition } from '../../domain/spot';
+import type { SpotCaution } from '../../domain/spotCaution';
+import { toEpochMs } from '../../domain/taiwanTime';
+import { formatTownship, getTownship } from '../../domain/townships';
+import { convertTemperature } from '../../domain/units';
+import type { Tide } from '../../domain/weather';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLanguage } from '../../hooks/useLanguage';
+import {
+  MISSING_VALUE,
+  formatMeters,
+  formatNumber,
+  formatTime,
+  joinParts,
+} from '../../i18n/formatter';
+
+export function formatWaveHeight(waveM: number | null): string {
+  return formatMeters(waveM, 1);
+}
+
+/** With its sign, because heights are measured from mean sea level. */
+export function formatTideHeight(heightM: number | null): string {
+  const isPositive = heightM !== null && Math.round(heightM * 10) > 0;
+  return `${isPositive ? '+' : ''}${formatMeters(heightM, 1)}`;
+}
+
+/** `useFormatter` with the Fisheries texts added. The caller must be an `observer`. */
+export function useSpotFormatter() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatter = useFormatter();
+
+  // Water temperatures keep one decimal: a degree of water matters more than one of air.
+  function formatWaterValue(tempC: number): string {
+    return formatNumber(
+      convertTemperature(tempC, formatter.temperatureUnit),
+      1,
+    );
+  }
+
+  function formatSeaTemperature(tempC: number | null): string {
+    return tempC === null ? MISSING_VALUE : `${formatWaterValue(tempC)}°`;
+  }
+
+  function formatSpeciesRange({ tempMinC, tempMaxC }: Species): string {
+    return `${formatWaterValue(tempMinC)}–${formatWaterValue(tempMaxC)}°`;
+  }
+
+  function formatArea({ townshipCode }: SpotPosition): string | null {
+    const township = getTownship(townshipCode);
+    return township && formatTownship(township, language);
+  }
+
+  function formatSpotDescription({ type, position }: Spot): string {
+    return joinParts(t(`fisheries.shortTypes.${type}`), formatArea(position));
+  }
+
+  function formatTideEvent({ type, time }: Tide): string {
+    return t('fisheries.tides.event', {
+      type: t(`fisheries.tides.types.${type}`),
+      time: formatTime(time),
+    });
+  }
+
+  function formatCautionSummary(caution: SpotCaution, now: number): string {
+    if (caution.kind === 'coldSnap') {
+      return t('fisheries.cautions.coldSnap.summary', {
+        temperature: formatter.formatTemperature(caution.low.tempC),
+        date: formatter.formatLongDate(caution.low.date),
+      });
+    }
+    const height = formatWaveHeight(caution.peakWaveM);
+    return toEpochMs(caution.startTime) <= now
+      ? t('fisheries.cautions.roughSea.now', { height })
+      : t('fisheries.cautions.roughSea.later', {
+          height,
+          time: formatter.formatDayAndTime(caution.startTime, now),
+        });
+  }
+
+  return {
+    ...formatter,
+    formatArea,
+    formatCautionSummary,
+    formatSeaTemperature,
+    formatSpeciesRange,
+    formatSpotDescription,
+    formatTideEvent,
+  };
+}
