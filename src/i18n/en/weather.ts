@@ -68,15 +68,6 @@ export const weather = {
     lastQuarter: 'Last quarter',
     waningCrescent: 'Waning crescent',
   },
-  warningKinds: {
-    heavy_rain: 'Heavy rain',
-    typhoon: 'Typhoon',
-    earthquake: 'Earthquake',
-    heat: 'Heat',
-    cold: 'Cold',
-    marine: 'Marine',
-    strong_wind: 'Strong wind',
-  },
   sourceDistance: '{{distance}} away',
   sourceAltitude: 'altitude {{altitude}}',
 };

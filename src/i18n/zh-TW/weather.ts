@@ -70,15 +70,6 @@ export const weather: typeof english = {
     lastQuarter: '下弦月',
     waningCrescent: '殘月',
   },
-  warningKinds: {
-    heavy_rain: '豪大雨',
-    typhoon: '颱風',
-    earthquake: '地震',
-    heat: '高溫',
-    cold: '低溫',
-    marine: '海象',
-    strong_wind: '陸上強風',
-  },
   sourceDistance: '距離 {{distance}}',
   sourceAltitude: '海拔 {{altitude}}',
 };

@@ -21,7 +21,7 @@ export const NotificationSettings = observer(function NotificationSettings() {
         {WARNING_KINDS.map((kind) => (
           <ToggleRow
             key={kind}
-            title={t(`weather.warningKinds.${kind}`)}
+            title={t(`warnings.kinds.${kind}`)}
             isOn={settings.current.notifyTypes.includes(kind)}
             onChange={(isOn) => settings.setNotifyType(kind, isOn)}
           />
