@@ -128,7 +128,7 @@ const searchScenes: Scene[] = [
       await openSearch(page, '');
       await page.getByRole('radio', { name: 'Elementary' }).click();
       await page
-        .getByRole('button', { name: 'Longan Elementary', exact: true })
+        .getByRole('button', { name: '國立臺北教大實小', exact: true })
         .click();
     },
   },
