@@ -1,1 +1,42 @@
-export const stations = {};
+export const stations = {
+  tileFallback: 'Tour the weather stations in 360°',
+  search: 'Station or county',
+  map: 'Map of weather stations',
+  count_one: '{{count}} weather station',
+  count_other: '{{count}} weather stations',
+  listTitle: 'Weather stations',
+  showList: 'Show the full list',
+  showMap: 'Show the map',
+  noMatch: 'No station matches “{{query}}”. Try its county.',
+  empty: 'No stations are published yet. Check back soon.',
+  illustration: 'Illustration',
+  illustrationsNote:
+    'Drawn pictures show a typical station, not the real site.',
+  pictureOf: 'Picture of {{name}}',
+  detail: {
+    weather: 'There right now',
+    observedAt: 'Observed at {{source}}',
+    temperatureIsForecast: "The temperature is this hour's forecast",
+    history: 'History',
+    duties: 'What observers do',
+    articles: 'Related science',
+    events: 'Events nearby',
+    attractions: 'Sights nearby',
+    until: 'Until {{date}}',
+    openPanorama: 'Open panorama',
+  },
+  panorama: {
+    title: 'Panorama',
+    label: '360° view of {{name}}',
+    illustration: 'Illustration, not the real site',
+    hint: 'Swipe to look around. Pinch to zoom.',
+    hotspotHint: 'Swipe to look around. Tap a number to learn more.',
+    gyroscope: 'Look around by moving your phone',
+    gyroscopeOn: 'Hold your phone upright and turn to look around.',
+    noGyroscope:
+      "This phone's motion sensor isn't available. Swipe to look around.",
+    failed:
+      "The panorama couldn't load, so here is the station's picture. Check your network, then try again.",
+    instruments: 'Around the observation field',
+  },
+};

@@ -1,3 +1,41 @@
 import type { stations as english } from '../en/stations';
 
-export const stations: typeof english = {};
+export const stations: typeof english = {
+  tileFallback: '360° 走訪各地氣象站',
+  search: '搜尋氣象站或縣市',
+  map: '氣象站地圖',
+  count_one: '{{count}} 座氣象站',
+  count_other: '{{count}} 座氣象站',
+  listTitle: '氣象站',
+  showList: '展開清單',
+  showMap: '顯示地圖',
+  noMatch: '找不到「{{query}}」，試試看輸入縣市名稱。',
+  empty: '目前還沒有氣象站介紹，請稍後再來看看。',
+  illustration: '示意圖',
+  illustrationsNote: '插畫為典型氣象站的示意圖，並非實景。',
+  pictureOf: '{{name}}的圖片',
+  detail: {
+    weather: '當地現在天氣',
+    observedAt: '觀測站：{{source}}',
+    temperatureIsForecast: '氣溫為這個小時的預報值',
+    history: '歷史沿革',
+    duties: '觀測員的工作',
+    articles: '相關科普',
+    events: '附近活動',
+    attractions: '附近景點',
+    until: '至 {{date}}',
+    openPanorama: '開啟 360° 環景',
+  },
+  panorama: {
+    title: '360° 環景',
+    label: '{{name}}的 360° 環景',
+    illustration: '示意圖，並非實景',
+    hint: '滑動環顧四周，兩指縮放。',
+    hotspotHint: '滑動環顧四周，點數字認識儀器。',
+    gyroscope: '轉動手機環顧四周',
+    gyroscopeOn: '直立拿著手機，轉身就能環顧四周。',
+    noGyroscope: '無法使用這支手機的陀螺儀，請用滑動的方式觀看。',
+    failed: '環景無法載入，先為你顯示氣象站的圖片。請檢查網路後再試一次。',
+    instruments: '認識觀測坪',
+  },
+};

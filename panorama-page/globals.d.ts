@@ -1,0 +1,14 @@
+/** The part of https://pannellum.org/documentation/api/ that the page calls. */
+interface PannellumViewer {
+  on(event: 'load' | 'error', listener: () => void): void;
+  getYaw(): number;
+  getPitch(): number;
+  lookAt(pitch: number, yaw: number, hfov: number, durationMs: number): void;
+  getHfov(): number;
+}
+
+declare const pannellum: {
+  viewer(containerId: string, config: object): PannellumViewer;
+};
+
+declare const ReactNativeWebView: { postMessage(message: string): void };
