@@ -2,6 +2,7 @@
 
 from contextlib import suppress
 from datetime import timedelta
+from typing import Any
 
 from celery import Celery
 from sqlalchemy import func, select, text
@@ -22,8 +23,11 @@ def declare_queues(celery: Celery, context: Context) -> None:
         celery.connection_for_write() as broker,
     ):
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext(__name__))))
-        for queue in (DEFAULT_QUEUE, WARNINGS_QUEUE):
-            broker.SimpleQueue(queue).close()
+        channel: Any = broker.default_channel
+        # The channel leaves its session in a transaction unless it is closed here.
+        with channel.session:
+            for queue in (DEFAULT_QUEUE, WARNINGS_QUEUE):
+                channel.queue_declare(queue)
     # The worker forks after this, and its children must not share a connection.
     context.database.engine.dispose()
 

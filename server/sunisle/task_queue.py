@@ -1,6 +1,8 @@
 from datetime import timedelta
 
 from celery import Celery
+from celery.beat import PersistentScheduler, ScheduleEntry
+from kombu import Producer
 
 from sunisle.config import Settings
 from sunisle.database import ENGINE_OPTIONS
@@ -8,6 +10,14 @@ from sunisle.database import ENGINE_OPTIONS
 DEFAULT_QUEUE = "default"
 # Warning feeds have their own queue and worker, so a slow download cannot delay them.
 WARNINGS_QUEUE = "warnings"
+
+
+class ReconnectingScheduler(PersistentScheduler):
+    """Connects for each task: beat's own producer stays disconnected after one failed send."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, Producer(connection))
 
 
 def create_task_queue(settings: Settings) -> Celery:
@@ -23,6 +33,7 @@ def create_task_queue(settings: Settings) -> Celery:
         task_queues={DEFAULT_QUEUE: {}, WARNINGS_QUEUE: {}},
         task_ignore_result=True,
         task_time_limit=timedelta(minutes=15).total_seconds(),
+        beat_scheduler=f"{__name__}:{ReconnectingScheduler.__name__}",
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
     )

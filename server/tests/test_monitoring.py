@@ -34,7 +34,7 @@ def test_request_metric_is_labelled_with_the_route_template(client):
 
     metrics = client.get("/metrics").text
 
-    assert 'count{route="/articles/{article_id}",status="404"}' in metrics
+    assert 'count{route="/articles/{id}",status="404"}' in metrics
     assert "some-article" not in metrics
 
 

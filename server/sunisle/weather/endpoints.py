@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -55,7 +56,11 @@ async def keep_weather_loaded(app: FastAPI) -> AsyncIterator[None]:
     context = get_app_context(app)
     service = app.state.weather_service = WeatherService(context)
     async with subscribe(context, WEATHER_CHANNEL, service.reload):
+        # A full collection that scans the cell table and the imported modules stalls every
+        # request for over 100 ms. Frozen objects are still freed by reference counting.
+        gc.freeze()
         yield
+        gc.unfreeze()
 
 
 def get_weather_service(app: FastAPI) -> WeatherService:

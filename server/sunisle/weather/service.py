@@ -21,7 +21,7 @@ from sunisle.weather.schemas import ForecastPoint
 from sunisle.weather.sites import Location
 from sunisle.weather.snapshot import serialize_snapshot
 
-MAX_CACHE_BYTES = 48 * 1024 * 1024
+MAX_CACHE_BYTES = 32 * 1024 * 1024
 # Snapshots are computed for the start of a time slot, so one serves the whole slot.
 TIME_SLOT_SECONDS = 300
 # A reload yields to requests after each batch.

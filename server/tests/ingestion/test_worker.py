@@ -9,6 +9,8 @@ from datetime import timedelta
 from pathlib import Path
 
 import pytest
+from celery import beat
+from kombu.exceptions import OperationalError
 from sqlalchemy import func, select, text
 
 from dev.environment import STAND_IN_API_KEY
@@ -123,3 +125,28 @@ def test_only_delivered_messages_are_deleted_from_the_broker(context, celery):
     celery.tasks[DELETE_DELIVERED_MESSAGES_TASK]()
 
     assert execute(context, text("SELECT array_agg(visible) FROM kombu_message")) == [True]
+
+
+def test_scheduler_resumes_after_a_database_outage(context, celery, tmp_path):
+    service = beat.Service(
+        celery,
+        schedule_filename=str(tmp_path / "schedule"),
+        scheduler_cls=celery.conf.beat_scheduler,
+    )
+    scheduler = service.scheduler
+    entry = scheduler.schedule[f"{INGEST_FEED_TASK}:{BUOYS}"]
+    with simulate_database_outage(context.settings):
+        scheduler.apply_entry(entry, producer=scheduler.producer)
+
+    scheduler.apply_entry(entry, producer=scheduler.producer)
+
+    assert execute(context, text("SELECT count(*) FROM kombu_message")) == 1
+
+
+def test_task_can_be_sent_after_a_send_failed_in_an_outage(context, celery):
+    with simulate_database_outage(context.settings), pytest.raises(OperationalError):
+        celery.send_task(INGEST_FEED_TASK, [BUOYS])
+
+    celery.send_task(INGEST_FEED_TASK, [BUOYS])
+
+    assert execute(context, text("SELECT count(*) FROM kombu_message")) == 1
