@@ -1,12 +1,23 @@
 import { findRoughSea, type RoughSea } from './marine';
 import { getSpeciesByIds, type Species } from './species';
 import type { Spot } from './spot';
-import { getTaiwanDate, toEpochMs } from './taiwanTime';
+import {
+  HOUR_MS,
+  getTaiwanDate,
+  getTaiwanWallClock,
+  toEpochMs,
+} from './taiwanTime';
 import { getStepsFrom, type WeatherSnapshot } from './weather';
+
+// CWA's forecast day: daytime from 06:00, then the night from 18:00.
+const DAY_START_HOUR = 6;
+const DAYTIME_HOUR_COUNT = 12;
 
 export interface ForecastLow {
   tempC: number;
+  /** A night belongs to the date on which it starts, as in the daily forecast. */
   date: string;
+  isAtNight: boolean;
 }
 
 /** Derived from the forecast by this app; not one of CWA's warnings. */
@@ -21,14 +32,26 @@ export function findForecastLow(
 ): ForecastLow | null {
   const readings = [
     ...getStepsFrom(hourly, now),
-    // A night period is coldest near its end, which is on the next date.
     ...periods
       .filter(({ endTime }) => toEpochMs(endTime) > now)
-      .map(({ endTime, minTempC }) => ({ time: endTime, tempC: minTempC })),
+      .map(({ startTime, minTempC }) => ({ time: startTime, tempC: minTempC })),
   ];
   const tempC = Math.min(...readings.flatMap((entry) => entry.tempC ?? []));
   const lowest = readings.find((entry) => entry.tempC === tempC);
-  return lowest ? { tempC, date: getTaiwanDate(lowest.time) } : null;
+  if (!lowest) {
+    return null;
+  }
+  const forecastDayTime = toEpochMs(lowest.time) - DAY_START_HOUR * HOUR_MS;
+  const date = getTaiwanDate(forecastDayTime);
+  const today = getTaiwanDate(now);
+  return date < today
+    ? { tempC, date: today, isAtNight: false }
+    : {
+        tempC,
+        date,
+        isAtNight:
+          getTaiwanWallClock(forecastDayTime).hour() >= DAYTIME_HOUR_COUNT,
+      };
 }
 
 /** A cold snap for a land farm, and rough sea for every other type. */

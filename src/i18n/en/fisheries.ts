@@ -33,8 +33,8 @@ export const fisheries = {
     seaWind: 'Sea wind',
     seaTemperature: 'Sea temp.',
     nextTide: 'Next tide',
-    forecastLow: 'Low {{day}}',
-    wavePeriod: 'Wave period {{seconds}} s',
+    forecastLow: 'Low {{when}}',
+    wavePeriod: 'Wave period {{seconds}}\u00A0s',
   },
   winds: {
     n: 'N wind',
@@ -46,11 +46,15 @@ export const fisheries = {
     w: 'W wind',
     nw: 'NW wind',
   },
+  lowTimes: {
+    today: { daytime: 'today', night: 'tonight' },
+    later: { daytime: 'on {{weekday}}', night: '{{weekday}} night' },
+  },
   cautions: {
     roughSea: {
       short: 'Rough sea forecast',
-      now: 'Rough sea forecast now, up to {{height}}',
-      later: 'Rough sea forecast from {{time}}, up to {{height}}',
+      now: 'Rough sea forecast now: waves up to {{height}}',
+      later: 'Rough sea forecast from {{time}}: waves up to {{height}}',
       swellAdvice:
         'Long swell can sweep the shore without notice. Keep off rocks and breakwaters.',
       advice: 'Keep off rocks and breakwaters.',
@@ -58,7 +62,7 @@ export const fisheries = {
     },
     coldSnap: {
       short: 'Cold forecast',
-      summary: 'Air forecast to fall to {{temperature}} on {{date}}',
+      summary: 'Air forecast to fall to {{temperature}} {{when}}',
       advice:
         'That is below the indicative range for {{names}}. Check the water, put up windbreaks and feed less.',
     },
@@ -112,7 +116,7 @@ export const fisheries = {
     temperature: 'Air temperature',
     forecast: 'Land forecast',
     measured: 'measured {{time}}',
-    forecasted: 'forecast of {{time}}',
+    forecasted: 'forecast, {{time}}',
     species: 'Species ranges',
     speciesNote:
       'Indicative only: model-compiled from these sites and not reviewed by a specialist.',

@@ -35,13 +35,17 @@ export const fisheries: typeof english = {
     seaWind: '海上風',
     seaTemperature: '海溫',
     nextTide: '潮汐',
-    forecastLow: '{{day}}最低',
+    forecastLow: '{{when}}最低',
     wavePeriod: '波浪週期 {{seconds}} 秒',
   },
   winds: weather.windDirections,
+  lowTimes: {
+    today: { daytime: '今天', night: '今晚' },
+    later: { daytime: '{{weekday}}', night: '{{weekday}}夜間' },
+  },
   cautions: {
     roughSea: {
-      short: '預報有大浪',
+      short: '預報浪大',
       now: '預報目前浪大，最高 {{height}}',
       later: '預報{{time}} 起浪大，最高 {{height}}',
       swellAdvice: '長浪可能突然捲上岸，請遠離礁岩與防波堤。',
@@ -50,7 +54,7 @@ export const fisheries: typeof english = {
     },
     coldSnap: {
       short: '預報有低溫',
-      summary: '預報 {{date}}氣溫降到 {{temperature}}',
+      summary: '預報{{when}}氣溫降到 {{temperature}}',
       advice: '低於{{names}}的參考適溫。請留意水溫、搭設防風棚並減少投餌。',
     },
     origin: '依預報推算，並非官方警特報。',

@@ -14,7 +14,7 @@ import { FormField } from '../../components/TextField';
 import { COASTAL_CATEGORIES } from '../../domain/forecastPoint';
 import type { Place } from '../../domain/placeIndex';
 import type { SpotPosition } from '../../domain/spot';
-import { RADIUS } from '../../theme/metrics';
+import { RADIUS, SPACE } from '../../theme/metrics';
 import { useSpotFormatter } from './useSpotFormatter';
 
 const PREVIEW_RADIUS_KM = 3;
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   // The preview takes no gestures, so a drag over it scrolls the form.
   preview: {
     height: 132,
+    marginBottom: SPACE.xs,
     overflow: 'hidden',
     borderRadius: RADIUS.inset,
     pointerEvents: 'none',

@@ -16,7 +16,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { PLOT_HEIGHT, layOutTides, type TideLayout } from './tideLayout';
 import { formatTideHeight, useSpotFormatter } from './useSpotFormatter';
 
-const LABEL_WIDTH = 108;
+const LABEL_WIDTH = 96;
 
 /** Highs are labelled above the curve and lows below, or all in a list when the labels would overlap. */
 export const TideCurve = observer(function TideCurve({

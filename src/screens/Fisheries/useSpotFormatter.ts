@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Species } from '../../domain/species';
 import type { Spot, SpotPosition } from '../../domain/spot';
-import type { SpotCaution } from '../../domain/spotCaution';
-import { toEpochMs } from '../../domain/taiwanTime';
+import type { ForecastLow, SpotCaution } from '../../domain/spotCaution';
+import { getTaiwanDate, toEpochMs } from '../../domain/taiwanTime';
 import { formatTownship, getTownship } from '../../domain/townships';
 import { convertTemperature } from '../../domain/units';
 import type { Tide } from '../../domain/weather';
@@ -64,11 +64,21 @@ export function useSpotFormatter() {
     });
   }
 
+  function formatLowTime(
+    { date, isAtNight }: ForecastLow,
+    now: number,
+  ): string {
+    const day = date === getTaiwanDate(now) ? 'today' : 'later';
+    return t(`fisheries.lowTimes.${day}.${isAtNight ? 'night' : 'daytime'}`, {
+      weekday: formatter.formatWeekday(date),
+    });
+  }
+
   function formatCautionSummary(caution: SpotCaution, now: number): string {
     if (caution.kind === 'coldSnap') {
       return t('fisheries.cautions.coldSnap.summary', {
         temperature: formatter.formatTemperature(caution.low.tempC),
-        date: formatter.formatLongDate(caution.low.date),
+        when: formatLowTime(caution.low, now),
       });
     }
     const height = formatWaveHeight(caution.peakWaveM);
@@ -84,6 +94,7 @@ export function useSpotFormatter() {
     ...formatter,
     formatArea,
     formatCautionSummary,
+    formatLowTime,
     formatSeaTemperature,
     formatSpeciesRange,
     formatSpotDescription,
