@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useLanguage } from '../hooks/useLanguage';
 import {
@@ -17,7 +17,12 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function useTextStyle(variant: TextVariant): TextStyle {
+const CHINESE_CHARACTER = /[\u3400-\u9FFF]/;
+
+export function useTextStyle(
+  variant: TextVariant,
+  content?: ReactNode,
+): TextStyle {
   const { textScale } = useTheme();
   const language = useLanguage();
   const {
@@ -29,7 +34,9 @@ export function useTextStyle(variant: TextVariant): TextStyle {
   const scale = Math.min(textScale, maxScale);
   // Bitter has no Chinese glyphs, and their fallback would not be bold.
   const isChineseHeading =
-    language === 'zh-TW' && font.fontFamily === HEADING_FONT;
+    font.fontFamily === HEADING_FONT &&
+    (language === 'zh-TW' ||
+      (typeof content === 'string' && CHINESE_CHARACTER.test(content)));
   return {
     ...(isChineseHeading ? { fontWeight: '700' } : font),
     fontSize: fontSize * scale,
@@ -55,7 +62,7 @@ export function AppText({
     <Text
       {...props}
       allowFontScaling={false}
-      style={[useTextStyle(variant), appearance, style]}
+      style={[useTextStyle(variant, props.children), appearance, style]}
     />
   );
 }

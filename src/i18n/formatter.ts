@@ -80,7 +80,13 @@ export function createFormatter(
     if (minC === null || maxC === null) {
       return minC === maxC ? MISSING_VALUE : `${low} / ${high}`;
     }
-    return low === high ? high : `${low.slice(0, -1)}–${high}`;
+    if (low === high) {
+      return high;
+    }
+    // A dash beside a minus sign is hard to read.
+    return low.startsWith('−')
+      ? `${low} / ${high}`
+      : `${low.slice(0, -1)}–${high}`;
   }
 
   function formatTemperatureDifference(differenceC: number): string {

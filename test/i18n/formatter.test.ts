@@ -31,6 +31,14 @@ it('shows a missing temperature as a dash', () => {
   expect(getFormatter().formatTemperature(null)).toBe('—');
 });
 
+it.each([
+  [17, 22, '17–22°'],
+  [-4, -1, '−4° / −1°'],
+  [null, 22, '— / 22°'],
+])('shows the range %s to %s as %s', (minC, maxC, expected) => {
+  expect(getFormatter().formatTemperatureRange(minC, maxC)).toBe(expected);
+});
+
 it('marks a wind that is only a lower bound', () => {
   expect(getFormatter().formatWind(39.6, true)).toBe('40+ km/h');
 });
