@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { Page } from 'playwright-core';
 import { testFlow } from '../support/flow';
 import { launchApp, launchOnboardedApp, navigate } from '../support/preview';
-import { pressButton } from '../support/trips';
+import { pressButton, shareTrip } from '../support/trips';
 
 async function createSummitTrip(page: Page): Promise<void> {
   await launchOnboardedApp(page);
@@ -31,10 +31,8 @@ testFlow("a stop on a summit gets that summit's forecast", async (page) => {
 testFlow('a trip is shared as an image', async (page) => {
   await createSummitTrip(page);
 
-  await pressButton(page, 'Share trip');
-  await page.getByAltText('Shared card').waitFor();
+  const share = await shareTrip(page);
 
-  const share = await page.evaluate(() => window.sunisle.systemLog.shares[0]);
   assert.equal(share?.title, 'Summit day');
   assert.match(share?.imageUri ?? '', /^data:image\/png/);
 });

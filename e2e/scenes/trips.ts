@@ -10,7 +10,12 @@ import {
   setScenario,
 } from '../support/preview';
 import type { Scene } from '../support/scene';
-import { getRelativeDate, pressButton, saveTrip } from '../support/trips';
+import {
+  getRelativeDate,
+  pressButton,
+  saveTrip,
+  shareTrip,
+} from '../support/trips';
 
 const PLACES = {
   合歡山主峰: [24.1426, 121.2712],
@@ -134,8 +139,11 @@ function createShareScene(name: string, draft: TripDraft): Scene {
     name: `trips-share-${name}`,
     async prepare(page) {
       await openDetail(page, draft);
-      await pressButton(page, 'Share trip');
-      await page.getByAltText('Shared card').waitFor();
+      const share = await shareTrip(page);
+      // Covers the app with the image as its recipient would see it.
+      await page.addStyleTag({
+        content: `body::after { content: ''; position: fixed; inset: 0; background: #333 url(${share?.imageUri}) center / contain no-repeat; }`,
+      });
     },
   };
 }

@@ -1,4 +1,5 @@
 import { isSunDown } from './astronomy';
+import { findRoughSea, getTidesOn, hasSeaData } from './marine';
 import {
   addDays,
   countDaysBetween,
@@ -171,6 +172,7 @@ export function hasTownForecast(
 export interface StopSea {
   /** The highest of the date for a stop without a time. */
   waveM: number | null;
+  isRough: boolean;
   tides: Tide[];
 }
 
@@ -180,17 +182,13 @@ export function getStopSea(
   snapshot: WeatherSnapshot,
   now: number,
 ): StopSea | null {
-  const isCoastal =
-    snapshot.marineHourly.length > 0 || snapshot.tides.length > 0;
-  if (stop.activity !== 'water' || !isCoastal) {
+  if (stop.activity !== 'water' || !hasSeaData(snapshot)) {
     return null;
   }
+  const steps = listMarineSteps(stop, snapshot, now);
   return {
-    waveM: findMaximum(
-      listMarineSteps(stop, snapshot, now).map(({ waveM }) => waveM),
-    ),
-    tides: snapshot.tides
-      .filter(({ time }) => getTaiwanDate(time) === stop.date)
-      .sort((first, second) => toEpochMs(first.time) - toEpochMs(second.time)),
+    waveM: findMaximum(steps.map(({ waveM }) => waveM)),
+    isRough: findRoughSea(steps) !== null,
+    tides: getTidesOn(snapshot.tides, stop.date),
   };
 }

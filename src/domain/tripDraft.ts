@@ -62,22 +62,25 @@ export function getStopPlace({
   };
 }
 
+function suggestActivity(kind: PlaceKind, tripActivity: Activity): Activity {
+  // Stars and festivals can be anywhere, but a town on a hiking trip is not a summit.
+  const dependsOnPlace = ['mountain', 'water', 'other'].includes(tripActivity);
+  return dependsOnPlace
+    ? (PLACE_ACTIVITIES[kind] ?? tripActivity)
+    : tripActivity;
+}
+
 /** The next stop of `draft`: on the day of the last one, and with no time. */
 export function createStop(
   id: string,
   place: Place,
   draft: TripDraft,
 ): TripStop {
-  const isTerrainActivity =
-    draft.activity === 'mountain' || draft.activity === 'water';
   return {
     id,
     ...getStopPlace(place),
     date: clampToTrip(draft.stops.at(-1)?.date ?? draft.startDate, draft),
     time: null,
-    // Stars and festivals can be anywhere, but a town on a hiking trip is not a summit.
-    activity:
-      (isTerrainActivity ? PLACE_ACTIVITIES[place.kind] : undefined) ??
-      draft.activity,
+    activity: suggestActivity(place.kind, draft.activity),
   };
 }

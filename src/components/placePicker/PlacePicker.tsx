@@ -33,6 +33,8 @@ import { PLACE_ICONS } from './PlaceRow';
 import { usePlaceIndex } from './usePlaceIndex';
 
 const MAP_RADIUS_KM = 8;
+// Leaves room above the north coast for the search field and the chips.
+const OVERVIEW_REGION = { ...TAIWAN_REGION, lat: 24.3, latDelta: 6 };
 const NO_CATEGORIES: readonly ForecastPointCategory[] = [];
 
 interface PlacePickerProps {
@@ -186,7 +188,7 @@ export const PlacePicker = observer(function PlacePicker({
               onChangeQuery={setQuery}
               leading={
                 <IconButton
-                  icon="close"
+                  icon="chevron-left"
                   label={t('common.close')}
                   onPress={onClose}
                 />
@@ -215,7 +217,7 @@ export const PlacePicker = observer(function PlacePicker({
             ref={mapRef}
             accessibilityLabel={t('trips.picker.map')}
             initialRegion={
-              center ? createRegion(center, MAP_RADIUS_KM) : TAIWAN_REGION
+              center ? createRegion(center, MAP_RADIUS_KM) : OVERVIEW_REGION
             }
             position={pinPosition}
             onPick={dropPin}

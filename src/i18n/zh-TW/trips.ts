@@ -23,9 +23,10 @@ export const trips: typeof english = {
   dayCount_other: '{{count}} 天',
   timing: {
     inDays: '{{dayCount}} 天後',
-    dayOfTrip: '第 {{day}} 天，共 {{dayCount}} 天',
+    dayOfTrip: '第 {{day}} 天',
     ended: '已結束',
   },
+  rangeInMonth: '{{start}} – {{end}}',
   nextStop: '下一站',
   tile: { empty: '每一站的天氣', noUpcoming: '安排下一趟旅程' },
   delete: {
@@ -90,7 +91,7 @@ export const trips: typeof english = {
     uvNote: '紫外線為當日最大值。',
   },
   stop: {
-    past: '這一站的時間已過。',
+    past: '時間已過',
     availableFrom: '{{date}} 起提供預報',
     unavailable: '目前沒有這個時間的預報，請連線後重新整理。',
     source: '預報地點：{{name}}',
@@ -119,6 +120,7 @@ export const trips: typeof english = {
     },
     waves: '浪高 {{height}}',
     highestWaves: '最大浪高 {{height}}',
+    roughSea: '預報有大浪或長浪，請遠離礁岩與防波堤。',
     noWaves: '還沒有浪高預報',
     tides: { high: '滿潮 {{times}}', low: '乾潮 {{times}}' },
     listSeparator: '、',
@@ -126,13 +128,15 @@ export const trips: typeof english = {
     tideSource: '潮汐：{{name}}',
   },
   share: {
-    forecastTime: '預報時間 {{time}}',
+    forecastTime: '預報時間 {{time}}，氣溫單位 {{unit}}',
     rain: '降雨 {{chance}}',
+    cloud: '{{label}}：{{value}}',
+    roughSea: '有大浪或長浪',
     noForecast: '沒有預報',
     townBelow: '此為山下鄉鎮的預報',
   },
   picker: {
-    search: '搜尋山岳、海灘、鄉鎮、學校',
+    search: '搜尋景點、鄉鎮或學校',
     map: '選擇地點的地圖',
     usePin: '使用這個位置',
     clearPin: '回到清單',

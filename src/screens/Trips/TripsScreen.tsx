@@ -83,12 +83,16 @@ function TripListItem({
           label={t('trips.delete.actionNamed', { title: trip.title })}
           onRemove={() => setIsConfirmingDeletion(true)}
         >
-          <TripCard
-            trip={trip}
-            onPress={() =>
-              navigation.navigate('TripDetail', { tripId: trip.id })
-            }
-          />
+          {(isSwiped) => (
+            <TripCard
+              trip={trip}
+              onPress={() => {
+                if (!isSwiped) {
+                  navigation.navigate('TripDetail', { tripId: trip.id });
+                }
+              }}
+            />
+          )}
         </SwipeToRemove>
         <DeleteTripDialog
           trip={trip}

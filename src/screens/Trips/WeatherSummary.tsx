@@ -18,7 +18,7 @@ export const WeatherSummary = observer(function WeatherSummary({
   const { formatCondition, formatTemperatureRange } = useFormatter();
   const { condition, isNight, minTempC, maxTempC } = weather;
   const temperature = formatTemperatureRange(minTempC, maxTempC);
-  const rangeVariant = minTempC === maxTempC ? 'numeral' : 'heading';
+  const isRange = minTempC !== maxTempC;
   return (
     <View
       accessible
@@ -30,7 +30,7 @@ export const WeatherSummary = observer(function WeatherSummary({
         isNight={isNight}
         size={isSmall ? 34 : 42}
       />
-      <AppText variant={isSmall ? 'smallNumeral' : rangeVariant}>
+      <AppText variant={isSmall || isRange ? 'smallNumeral' : 'numeral'}>
         {temperature}
       </AppText>
     </View>

@@ -5,7 +5,7 @@ export const ACTIVITY_ICONS: Record<Activity, IconName> = {
   mountain: 'hiking',
   water: 'kayaking',
   stargazing: 'star-four-points-outline',
-  festival: 'firework',
+  festival: 'party-popper',
   event: 'ticket-outline',
   other: 'map-marker-outline',
 };

@@ -32,11 +32,19 @@ function createTripFormatter(
 ) {
   const { formatDate, formatWeekday } = formatter;
 
-  /** "17 Jul – 18 Jul", or one date for a day trip. */
+  /** "17–18 Jul", "30 Jul – 2 Aug", or one date for a day trip. */
   function formatDateRange({ startDate, endDate }: TripDates): string {
-    return startDate === endDate
-      ? formatDate(startDate)
-      : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+    const [start, end] = [formatDate(startDate), formatDate(endDate)];
+    if (startDate === endDate) {
+      return start;
+    }
+    return startDate.slice(0, 7) === endDate.slice(0, 7)
+      ? t('trips.rangeInMonth', {
+          start,
+          end,
+          startDay: Number(startDate.slice(8)),
+        })
+      : `${start} – ${end}`;
   }
 
   /** "Sat 17 Jul" or "7/17 週六". */
@@ -124,7 +132,7 @@ function createTripFormatter(
     });
   }
 
-  /** "17 Jul – 18 Jul · 3 stops". */
+  /** "17–18 Jul · 3 stops". */
   function formatSummary(trip: TripDates & { stops: TripStop[] }): string {
     return joinParts(
       formatDateRange(trip),

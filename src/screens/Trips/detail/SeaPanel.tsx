@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
+import { Note } from '../../../components/Note';
 import { getStopSea } from '../../../domain/stopForecast';
 import type { TripStop } from '../../../domain/trip';
 import { isForecastStale, type WeatherSnapshot } from '../../../domain/weather';
@@ -36,6 +37,13 @@ export const SeaPanel = observer(function SeaPanel({
           title={formatWaves(stop, sea) ?? t('trips.stop.noWaves')}
           lines={formatTides(sea.tides)}
         />
+        {sea.isRough && (
+          <Note
+            icon="alert-outline"
+            tone="moderate"
+            text={t('trips.stop.roughSea')}
+          />
+        )}
       </Greyed>
     )
   );

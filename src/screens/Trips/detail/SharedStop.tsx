@@ -59,32 +59,40 @@ export const SharedStop = observer(function SharedStop({
     );
   }
 
-  function formatActivity(data: WeatherSnapshot): string | null {
+  function listActivityLines(data: WeatherSnapshot): (string | null)[] {
     const sky = stop.activity === 'stargazing' ? getNightSky(stop) : null;
     if (sky) {
-      const { label, value } = formatter.formatCloudCover(
+      const cloud = formatter.formatCloudCover(
         getCloudCover(stop, data, clock.now),
       );
-      return joinParts(
-        `${label} ${value}`,
-        t(`weather.moonPhases.${sky.moon.phase}`),
-        formatter.formatDarkHours(sky),
-      );
+      return [
+        t('trips.share.cloud', cloud),
+        joinParts(
+          formatter.formatDarkHours(sky),
+          t(`weather.moonPhases.${sky.moon.phase}`),
+        ),
+      ];
     }
     const sea = getStopSea(stop, data, clock.now);
     if (sea) {
-      return joinParts(
-        formatter.formatWaves(stop, sea),
-        ...formatter.formatTides(sea.tides),
-      );
+      return [
+        joinParts(
+          formatter.formatWaves(stop, sea),
+          sea.isRough && t('trips.share.roughSea'),
+        ),
+        joinParts(...formatter.formatTides(sea.tides)),
+      ];
     }
-    return hasTownForecast(stop, data) ? t('trips.share.townBelow') : null;
+    return hasTownForecast(stop, data) ? [t('trips.share.townBelow')] : [];
   }
 
   function listLines(): (string | null)[] {
     switch (forecast.status) {
       case 'available':
-        return [formatWeather(forecast), snapshot && formatActivity(snapshot)];
+        return [
+          formatWeather(forecast),
+          ...(snapshot ? listActivityLines(snapshot) : []),
+        ];
       case 'beyondHorizon':
         return [
           t('trips.stop.availableFrom', {
@@ -115,7 +123,11 @@ export const SharedStop = observer(function SharedStop({
       {listLines().map(
         (line, index) =>
           Boolean(line) && (
-            <AppText key={index} variant="detail" isMuted={index > 0}>
+            <AppText
+              key={index}
+              variant={index === 0 ? 'detail' : 'caption'}
+              isMuted={index > 0}
+            >
               {line}
             </AppText>
           ),
@@ -136,8 +148,13 @@ export const SharedStop = observer(function SharedStop({
 });
 
 const styles = StyleSheet.create({
-  stop: { gap: SPACE.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm + 2 },
+  stop: { gap: 2 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm + 2,
+    marginBottom: SPACE.xs,
+  },
   texts: { flex: 1 },
   warnings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
 });

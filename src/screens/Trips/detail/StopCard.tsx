@@ -11,7 +11,7 @@ import { WarningBadge } from '../../../components/warnings/WarningBadge';
 import { OutdatedNote } from '../../../components/weather/SnapshotView';
 import { getStopForecast, hasTownForecast } from '../../../domain/stopForecast';
 import { getTaiwanDate } from '../../../domain/taiwanTime';
-import { formatTownship, getTownship } from '../../../domain/townships';
+import { formatTownshipName, getTownship } from '../../../domain/townships';
 import type { TripStop } from '../../../domain/trip';
 import { isStopPast } from '../../../domain/tripSchedule';
 import { getDateRange } from '../../../domain/warning';
@@ -73,9 +73,6 @@ export const StopCard = observer(function StopCard({
         </>
       );
     }
-    if (forecast.status === 'past') {
-      return <Note icon="history" text={t('trips.stop.past')} />;
-    }
     if (forecast.status === 'beyondHorizon') {
       const date = formatter.formatDate(forecast.availableDate);
       return (
@@ -103,7 +100,8 @@ export const StopCard = observer(function StopCard({
             <AppText variant="caption" isMuted>
               {joinParts(
                 formatter.formatStopTime(stop),
-                township && formatTownship(township, language),
+                township && formatTownshipName(township, language),
+                isPast && t('trips.stop.past'),
               )}
             </AppText>
           </View>
@@ -112,7 +110,7 @@ export const StopCard = observer(function StopCard({
           )}
           {weatherProps && <WeatherSummary weather={weatherProps.weather} />}
         </View>
-        {renderForecast()}
+        {!isPast && renderForecast()}
         {!isPast && stop.activity === 'stargazing' && (
           <NightSkyPanel stop={stop} />
         )}

@@ -38,6 +38,7 @@ export const TripShareCard = observer(function TripShareCard({
   const footnote = oldest
     ? [
         t('trips.share.forecastTime', {
+          unit: formatter.temperatureUnit === 'celsius' ? '°C' : '°F',
           time: `${formatter.formatDate(getTaiwanDate(oldest.forecastTime))} ${formatTime(oldest.forecastTime)}`,
         }),
         formatter.formatAttribution(oldest.snapshot),

@@ -8,7 +8,7 @@ import { Card, Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
-import { formatTownship, getTownship } from '../../../domain/townships';
+import { formatTownshipName, getTownship } from '../../../domain/townships';
 import type { TripDraft, TripStop } from '../../../domain/trip';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -59,7 +59,7 @@ export const StopEditor = observer(function StopEditor({
   const summaryError =
     getErrorText(errors?.date) ?? (isExpanded ? undefined : nameError);
   const township = getTownship(stop.townshipCode);
-  const townshipName = township ? formatTownship(township, language) : '';
+  const townshipName = township ? formatTownshipName(township, language) : '';
   return (
     <Card style={!isExpanded && styles.collapsed}>
       <ListRow

@@ -59,7 +59,12 @@ export function StopList({
   function applyPlace(place: Place): void {
     setPicker(null);
     if (picker?.stop) {
-      changeStop(picker.stop.id, getStopPlace(place));
+      const { id, name } = picker.stop;
+      // A pin has no name of its own, so the stop keeps the one that it has.
+      changeStop(id, {
+        ...getStopPlace(place),
+        ...(place.kind === 'pin' && { name }),
+      });
       return;
     }
     const stop = createStop(nanoid(), place, getValues());

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { FormField } from '../../../components/TextField';
@@ -24,11 +24,25 @@ export function StopTimeField({
   const { isDark } = useTheme();
   const { TimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isTimeSuggested = useRef(false);
 
   function togglePicker(): void {
     // An inline wheel reports only changes, so its first value is set here.
+    isTimeSuggested.current = value === null;
     onChange(value ?? (activity === 'stargazing' ? '21:00' : '09:00'));
     setIsPickerOpen(!isPickerOpen);
+  }
+
+  function changeTime(time: string): void {
+    isTimeSuggested.current = false;
+    onChange(time);
+  }
+
+  function closeDialog(): void {
+    if (isTimeSuggested.current) {
+      onChange(null);
+    }
+    setIsPickerOpen(false);
   }
 
   function clearTime(): void {
@@ -56,8 +70,8 @@ export function StopTimeField({
           value={value}
           language={language}
           isDark={isDark}
-          onChange={onChange}
-          onClose={() => setIsPickerOpen(false)}
+          onChange={changeTime}
+          onClose={closeDialog}
         />
       )}
     </FormField>

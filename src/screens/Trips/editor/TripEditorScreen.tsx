@@ -20,7 +20,7 @@ import { useStores } from '../../../hooks/useStores';
 import type { ScreenProps } from '../../../navigation/routes';
 import { DeleteTripDialog } from '../DeleteTripDialog';
 import { ActivityField } from './ActivityField';
-import { DatesCard } from './DatesCard';
+import { DateFields } from './DateFields';
 import { StopList } from './StopList';
 import { useErrorText } from './useErrorText';
 
@@ -113,9 +113,11 @@ export function TripEditorScreen({
             error={getErrorText(formState.errors.title)}
             onChangeText={title.onChange}
           />
+          <DateFields />
+        </Card>
+        <Card>
           <ActivityField value={activity.value} onChange={activity.onChange} />
         </Card>
-        <DatesCard />
         <StopList onStopAdded={scrollToLastStop} />
       </Screen>
       <UnsavedChangesGuard hasChanges={formState.isDirty && !outcome} />

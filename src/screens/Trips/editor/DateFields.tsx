@@ -3,7 +3,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { Note } from '../../../components/Note';
 import { FormField } from '../../../components/TextField';
 import {
@@ -22,7 +21,7 @@ const DATE_FIELDS = ['startDate', 'endDate'] as const;
 
 type DateField = (typeof DATE_FIELDS)[number];
 
-export function DatesCard(): ReactElement {
+export function DateFields(): ReactElement {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const { control, formState, setValue, trigger } = useFormContext<TripDraft>();
@@ -51,16 +50,15 @@ export function DatesCard(): ReactElement {
   }
 
   function moveStrayStops(): void {
-    stops.forEach(({ date }, index) =>
-      setValue(`stops.${index}.date`, clampToTrip(date, dates), {
-        shouldDirty: true,
-      }),
+    setValue(
+      'stops',
+      stops.map((stop) => ({ ...stop, date: clampToTrip(stop.date, dates) })),
+      { shouldDirty: true, shouldValidate: true },
     );
-    void trigger('stops');
   }
 
   return (
-    <Card>
+    <>
       <FormField
         label={joinParts(
           t('trips.editor.dates'),
@@ -105,7 +103,7 @@ export function DatesCard(): ReactElement {
           />
         </>
       )}
-    </Card>
+    </>
   );
 }
 

@@ -1,0 +1,254 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  addStop,
+  enterText,
+  openEditor,
+  press,
+  searchPlace,
+} from '../../support/tripActions';
+import { createDraft, createStop, createStops } from '../../support/trips';
+
+const ONE_STOP_TRIP = createDraft({ stops: [createStop()] });
+
+async function saveAndGetStops(stores) {
+  await press('Save trip');
+  return stores.trips.all[0].stops;
+}
+
+describe('Trip Editor', () => {
+  it('asks for a name', async () => {
+    await openEditor();
+
+    await press('Save trip');
+
+    expect(screen.getByText('Give the trip a name.')).toBeVisible();
+  });
+
+  it('takes the start and then the end from the calendar', async () => {
+    const { stores } = await openEditor();
+    await enterText('Trip name', 'Long trip');
+
+    await press('Start, Thu 15 Jul');
+    await press('Fri 30 July');
+    await press('Next month');
+    await press('Mon 2 August');
+    await press('Save trip');
+
+    expect(stores.trips.all).toMatchObject([
+      { startDate: '2027-07-30', endDate: '2027-08-02' },
+    ]);
+  });
+
+  it('states the limit of 30 days', async () => {
+    await openEditor();
+
+    await press('End, Thu 15 Jul');
+    await press('Next month');
+    await press('Sat 14 August');
+
+    expect(screen.getByText('A trip can last up to 30 days.')).toBeVisible();
+  });
+
+  it('states the limit of 30 stops', async () => {
+    await openEditor(createDraft({ stops: createStops(30) }));
+
+    await press('Add a stop');
+
+    expect(
+      screen.getByText('A trip can have up to 30 stops.'),
+    ).toBeOnTheScreen();
+  });
+
+  it("saves a stop's name, date, time and activity", async () => {
+    const { stores } = await openEditor(createDraft());
+    await addStop('玉山', /^Yushan, Mountain/);
+
+    await enterText('Stop name', 'Main Peak');
+    await press('Fri 16 Jul', 'radio');
+    await press('Set a time', 'radio');
+    await act(async () =>
+      screen.getByTestId('time-picker').props.onChange('05:30'),
+    );
+    fireEvent.press(screen.getAllByRole('radio', { name: 'Stargazing' })[1]);
+
+    expect(await saveAndGetStops(stores)).toMatchObject([
+      {
+        name: 'Main Peak',
+        lat: 23.47,
+        date: '2027-07-16',
+        time: '05:30',
+        activity: 'stargazing',
+      },
+    ]);
+  });
+
+  it("takes a stop's date from a calendar on a long trip", async () => {
+    const { stores } = await openEditor({
+      ...ONE_STOP_TRIP,
+      endDate: '2027-07-30',
+    });
+
+    await press(/^Forest Park,/);
+    await press('Thu 15 Jul', 'radio');
+    await press('Thu 29 July');
+
+    expect(await saveAndGetStops(stores)).toMatchObject([
+      { date: '2027-07-29' },
+    ]);
+  });
+
+  it("clears a stop's time", async () => {
+    const { stores } = await openEditor(
+      createDraft({ stops: [createStop({ time: '10:00' })] }),
+    );
+
+    await press(/^Forest Park,/);
+    await press('All day', 'radio');
+
+    expect(await saveAndGetStops(stores)).toMatchObject([{ time: null }]);
+  });
+
+  it('moves a stop to another place', async () => {
+    const { stores } = await openEditor(ONE_STOP_TRIP);
+
+    await press(/^Forest Park,/);
+    await press('Change place');
+    await searchPlace('玉山');
+    await press(/^Yushan, Mountain/);
+
+    expect(await saveAndGetStops(stores)).toMatchObject([
+      { id: 'stop', name: 'Yushan', lat: 23.47 },
+    ]);
+  });
+
+  it("keeps a stop's name when its pin moves", async () => {
+    const { stores } = await openEditor(ONE_STOP_TRIP);
+
+    await press(/^Forest Park,/);
+    await press('Change place');
+    fireEvent(screen.getByTestId('map'), 'press', { lat: 25.02, lon: 121.55 });
+    await press('Use this place');
+
+    expect(await saveAndGetStops(stores)).toMatchObject([
+      { name: 'Forest Park', lat: 25.02 },
+    ]);
+  });
+
+  it('sets no time when the time dialog is cancelled', async () => {
+    const { stores } = await openEditor(ONE_STOP_TRIP);
+
+    await press(/^Forest Park,/);
+    await press('Set a time', 'radio');
+    await act(async () => screen.getByTestId('time-picker').props.onClose());
+
+    expect(await saveAndGetStops(stores)).toMatchObject([{ time: null }]);
+  });
+
+  it('removes a stop', async () => {
+    const { stores } = await openEditor(createDraft({ stops: createStops(2) }));
+
+    await press(/^Stop 1,/);
+    await press('Remove stop');
+
+    expect(await saveAndGetStops(stores)).toMatchObject([{ name: 'Stop 2' }]);
+  });
+
+  it("shows and clears the error of a stop's empty name", async () => {
+    await openEditor(ONE_STOP_TRIP);
+    await press(/^Forest Park,/);
+
+    await enterText('Stop name', '');
+    expect(screen.getByText('Give the stop a name.')).toBeVisible();
+    await enterText('Stop name', 'Park');
+
+    expect(screen.queryByText('Give the stop a name.')).toBeNull();
+  });
+
+  it('keeps the typed text when storage is full', async () => {
+    const { services } = await openEditor();
+    await enterText('Trip name', 'Summit day');
+    services.storage.isFull = true;
+
+    await press('Save trip');
+
+    expect(screen.getByDisplayValue('Summit day')).toBeVisible();
+  });
+
+  it('asks before leaving with unsaved changes', async () => {
+    await openEditor();
+    await addStop('玉山', /^Yushan, Mountain/);
+
+    await press('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('leaves at once without changes', async () => {
+    await openEditor(ONE_STOP_TRIP);
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'Share trip' })).toBeVisible();
+  });
+
+  it('returns to the list, not the editor, from a new trip', async () => {
+    await openEditor();
+    await enterText('Trip name', 'Summit day');
+    await press('Save trip');
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: /^Summit day/ })).toBeVisible();
+  });
+
+  it('keeps the trip when deletion is cancelled', async () => {
+    const { stores } = await openEditor(ONE_STOP_TRIP);
+
+    await press('Delete trip');
+    await press('Cancel');
+
+    expect(stores.trips.all).toHaveLength(1);
+  });
+});
+
+describe('shortening a trip past a stop', () => {
+  async function shortenTrip() {
+    const context = await openEditor(
+      createDraft({ stops: [createStop({ date: '2027-07-17' })] }),
+    );
+    await press('End, Sat 17 Jul');
+    await press('Fri 16 July');
+    return context;
+  }
+
+  it('marks the stop', async () => {
+    await shortenTrip();
+
+    expect(
+      screen.getByText("This date is outside the trip's dates."),
+    ).toBeVisible();
+  });
+
+  it('is not saved', async () => {
+    const { stores } = await shortenTrip();
+
+    await press('Save trip');
+
+    expect(stores.trips.all).toMatchObject([
+      { endDate: '2027-07-17', stops: [{ date: '2027-07-17' }] },
+    ]);
+  });
+
+  it('can move the stop to the new last day', async () => {
+    const { stores } = await shortenTrip();
+
+    await press('Move to the nearest trip day');
+
+    expect(
+      screen.getByRole('button', { name: /^Forest Park, Fri 16 Jul/ }),
+    ).toBeVisible();
+    expect(await saveAndGetStops(stores)).toMatchObject([
+      { date: '2027-07-16' },
+    ]);
+  });
+});
