@@ -161,6 +161,7 @@ const editorScenes = [
 ];
 
 const tallDetailScenes = [
+  createScene('detail-port', (page) => openDetail(page, PORT)),
   createScene('detail-rocks', (page) => openDetail(page, ROCKS)),
   createScene('detail-inland-farm', (page) => openDetail(page, INLAND_FARM)),
   createScene('detail-coastal-farm', (page) => openDetail(page, COASTAL_FARM)),
@@ -170,10 +171,9 @@ const tallDetailScenes = [
     (page) => editResponses(page, '/weather', removeSomeValues),
     (page) => openDetail(page, ROCKS),
   ),
-].map((scene) => ({ ...scene, height: 1900 }));
+].map((scene) => ({ ...scene, height: 2100 }));
 
 const detailScenes = [
-  createScene('detail-port', (page) => openDetail(page, PORT)),
   createScene('detail-far-from-sea', (page) =>
     openDetail(page, { ...INLAND_FARM, type: 'coastal' }),
   ),

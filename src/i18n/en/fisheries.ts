@@ -79,7 +79,7 @@ export const fisheries = {
     noSeaData: 'No sea data: there is no wave forecast for this spot.',
   },
   inland:
-    'No sea data here, so this is the land forecast. For waves and tides, edit the spot and move it to the coast.',
+    'No sea data here, so this is the land forecast. Waves and tides cover only the sea and the coast.',
   tides: {
     title: 'Tides',
     types: { high: 'High tide', low: 'Low tide' },
@@ -90,7 +90,7 @@ export const fisheries = {
     hours: '{{hours}} h',
     sunTimes: 'Sunrise {{sunrise}} · Sunset {{sunset}}',
     datum: 'Heights are from local mean sea level.',
-    noSeaData: 'No sea data: there is no tide table for this spot and day.',
+    noSeaData: 'No sea data: there is no current tide table for this spot.',
   },
   species: {
     seaTemperature: 'Sea temperature',
@@ -105,6 +105,7 @@ export const fisheries = {
     },
     airMarker:
       'The ring marks the lowest forecast air temperature, {{temperature}}. Water cools more slowly than air.',
+    notPond: 'Sea temperature is measured off the coast. Your pond may differ.',
     choose: 'Choose species',
   },
   sources: {
@@ -129,7 +130,7 @@ export const fisheries = {
     changePosition: 'Change position',
     map: 'Map of the spot',
     name: 'Spot name',
-    namePlaceholder: 'Badouzi breakwater',
+    namePlaceholder: 'e.g. Badouzi breakwater',
     type: 'Activity',
     species: 'Species',
     speciesCount: '{{selectedCount}} of {{maxSpeciesCount}}',

@@ -11,7 +11,7 @@ export const fisheries: typeof english = {
   listSeparator: '、',
   empty: {
     title: '還沒有漁點',
-    message: '存下常去的釣點、漁港或魚塭，出門前先看風浪與潮汐。',
+    message: '存下常去的釣點、漁港或魚塭，\n出門前先看風浪與潮汐。',
   },
   notFound: {
     title: '找不到這個漁點',
@@ -67,8 +67,7 @@ export const fisheries: typeof english = {
     expired: '沒有最新的預報，請連線後重新整理。',
     noSeaData: '無海象資料：這個漁點沒有波浪預報。',
   },
-  inland:
-    '這裡無海象資料，以下是陸地預報。想看浪高與潮汐，請編輯漁點，把位置移到海邊。',
+  inland: '這裡無海象資料，以下是陸地預報。浪高與潮汐只提供海上及沿岸。',
   tides: {
     title: '潮汐',
     types: { high: '滿潮', low: '乾潮' },
@@ -79,7 +78,7 @@ export const fisheries: typeof english = {
     hours: '{{hours}} 小時',
     sunTimes: '日出 {{sunrise}} · 日落 {{sunset}}',
     datum: '潮高以當地平均海平面為基準。',
-    noSeaData: '無海象資料：這個漁點當天沒有潮汐預報。',
+    noSeaData: '無海象資料：這個漁點目前沒有潮汐預報。',
   },
   species: {
     seaTemperature: '海水溫度',
@@ -89,6 +88,7 @@ export const fisheries: typeof english = {
     range: '參考適溫 {{range}}',
     bases: { farming: '養殖', wild: '野生', angling: '日本釣況' },
     airMarker: '圓圈是預報最低氣溫 {{temperature}}，水溫降得比氣溫慢。',
+    notPond: '海溫為鄰近海域的觀測值，與池水可能不同。',
     choose: '選擇魚種',
   },
   sources: {
@@ -112,7 +112,7 @@ export const fisheries: typeof english = {
     changePosition: '更改位置',
     map: '漁點地圖',
     name: '漁點名稱',
-    namePlaceholder: '八斗子防波堤',
+    namePlaceholder: '例如：八斗子防波堤',
     type: '類型',
     species: '魚種',
     speciesCount: '已選 {{selectedCount}}／{{maxSpeciesCount}}',

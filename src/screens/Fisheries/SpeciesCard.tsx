@@ -80,6 +80,11 @@ export const SpeciesCard = observer(function SpeciesCard({
           })}
         </AppText>
       )}
+      {isLandFarm && seaTempC !== null && (
+        <AppText variant="caption" isMuted>
+          {t('fisheries.species.notPond')}
+        </AppText>
+      )}
       {chosenSpecies.length === 0 && (
         <Button
           variant="secondary"

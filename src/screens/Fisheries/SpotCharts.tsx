@@ -88,9 +88,13 @@ export const WaveChart = observer(function WaveChart({
     return <MissingChart message={t('fisheries.chart.expired')} />;
   }
 
-  const points = steps.map((step) => ({
+  // Heights arrive rounded to whole decimetres.
+  const lineValuesM = smoothRoundedValues(
+    steps.map(({ waveM }) => (waveM === null ? null : waveM * 10)),
+  ).map((waveDm) => (waveDm === null ? null : waveDm / 10));
+  const points = steps.map((step, index) => ({
     time: toEpochMs(step.time),
-    value: step.waveM,
+    value: lineValuesM[index] ?? null,
     dashedValue: step.windKph,
     readout: joinParts(
       formatStepTime(step),

@@ -86,9 +86,7 @@ export const SpotMetrics = observer(function SpotMetrics({
       />
       <Metric
         icon={selectIcon(
-          nextTide?.type === 'low'
-            ? 'arrow-collapse-down'
-            : 'arrow-collapse-up',
+          nextTide?.type === 'low' ? 'wave-arrow-down' : 'wave-arrow-up',
         )}
         value={nextTide ? formatTime(nextTide.time) : MISSING_VALUE}
         label={

@@ -113,7 +113,7 @@ describe('tides', () => {
     await renderDetail({ snapshot: createCoastalSnapshot({ tides: [] }) });
 
     expect(
-      screen.getByText(/^No sea data: there is no tide table/),
+      screen.getByText(/^No sea data: there is no current tide table/),
     ).toBeOnTheScreen();
   });
 });
