@@ -1,6 +1,13 @@
-import { HOUR_MS, addDays, getTaiwanDate, parseTaiwanTime } from './taiwanTime';
+import {
+  HOUR_MS,
+  addDays,
+  countDaysBetween,
+  getTaiwanDate,
+  parseTaiwanTime,
+} from './taiwanTime';
 import {
   countTripDays,
+  isWithinTrip,
   type Trip,
   type TripDates,
   type TripStop,
@@ -65,6 +72,27 @@ export function clampToTrip(date: string, dates: TripDates): string {
     return dates.startDate;
   }
   return date > dates.endDate ? dates.endDate : date;
+}
+
+/**
+ * Moves all `stops` by the fewest days that bring them into the trip, as when
+ * it is postponed. Null when they span more days than the trip has.
+ */
+export function shiftStopsIntoTrip(
+  stops: readonly TripStop[],
+  dates: TripDates,
+): TripStop[] | null {
+  const offsets = stops.map(({ date }) =>
+    countDaysBetween(date, clampToTrip(date, dates)),
+  );
+  const dayCount = Math.max(0, ...offsets) + Math.min(0, ...offsets);
+  const shiftedStops = stops.map((stop) => ({
+    ...stop,
+    date: addDays(stop.date, dayCount),
+  }));
+  return shiftedStops.every(({ date }) => isWithinTrip(date, dates))
+    ? shiftedStops
+    : null;
 }
 
 export function listTripDates(dates: TripDates): string[] {

@@ -7,6 +7,7 @@ import {
   getTripStatus,
   isStopPast,
   listTripDates,
+  shiftStopsIntoTrip,
   sortStops,
   sortTrips,
 } from '../../src/domain/tripSchedule';
@@ -121,6 +122,31 @@ describe('clampToTrip', () => {
       ),
       SEED,
     );
+  });
+});
+
+describe('shiftStopsIntoTrip', () => {
+  function shiftDates(dates) {
+    const stops = dates.map((date) => createStop({ date }));
+    return shiftStopsIntoTrip(stops, DATES)?.map(({ date }) => date) ?? null;
+  }
+
+  it('keeps the spacing of stops before the trip', () => {
+    expect(shiftDates(['2027-07-08', '2027-07-10'])).toEqual([
+      '2027-07-15',
+      '2027-07-17',
+    ]);
+  });
+
+  it('moves stops after the trip back by the fewest days', () => {
+    expect(shiftDates(['2027-07-17', '2027-07-18'])).toEqual([
+      '2027-07-16',
+      '2027-07-17',
+    ]);
+  });
+
+  it('is null when the stops span more days than the trip', () => {
+    expect(shiftDates(['2027-07-15', '2027-07-18'])).toBeNull();
   });
 });
 

@@ -1,7 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+} from 'react-native';
 import type { Coordinates } from '../../domain/coordinates';
 import {
   FORECAST_POINT_CATEGORIES,
@@ -178,59 +184,62 @@ export const PlacePicker = observer(function PlacePicker({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <MapLayout
-        isPanelExpanded={isSearching}
-        header={
-          <>
-            <SearchField
-              label={t('trips.picker.search')}
-              query={query}
-              onChangeQuery={setQuery}
-              leading={
-                <IconButton
-                  icon="chevron-left"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              }
-            />
-            {!isSearching && (
-              <ChipScroller>
-                {[...categories].map((option) => (
-                  <Chip
-                    key={option}
-                    icon={PLACE_ICONS[option]}
-                    label={t(`trips.picker.kinds.${option}`)}
-                    isSelected={option === category && !pinPosition}
-                    onPress={() => {
-                      setCategory(option);
-                      setPinPosition(null);
-                    }}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <MapLayout
+          isPanelExpanded={isSearching}
+          header={
+            <>
+              <SearchField
+                label={t('trips.picker.search')}
+                query={query}
+                onChangeQuery={setQuery}
+                leading={
+                  <IconButton
+                    icon="chevron-left"
+                    label={t('common.close')}
+                    onPress={onClose}
                   />
-                ))}
-              </ChipScroller>
-            )}
-          </>
-        }
-        map={
-          <PickerMap
-            ref={mapRef}
-            accessibilityLabel={t('trips.picker.map')}
-            initialRegion={
-              center ? createRegion(center, MAP_RADIUS_KM) : OVERVIEW_REGION
-            }
-            position={pinPosition}
-            onPick={dropPin}
-          />
-        }
-      >
-        {renderPanel()}
-      </MapLayout>
+                }
+              />
+              {!isSearching && (
+                <ChipScroller>
+                  {[...categories].map((option) => (
+                    <Chip
+                      key={option}
+                      icon={PLACE_ICONS[option]}
+                      label={t(`trips.picker.kinds.${option}`)}
+                      isSelected={option === category && !pinPosition}
+                      onPress={() => {
+                        setCategory(option);
+                        setPinPosition(null);
+                      }}
+                    />
+                  ))}
+                </ChipScroller>
+              )}
+            </>
+          }
+          map={
+            <PickerMap
+              ref={mapRef}
+              accessibilityLabel={t('trips.picker.map')}
+              initialRegion={
+                center ? createRegion(center, MAP_RADIUS_KM) : OVERVIEW_REGION
+              }
+              position={pinPosition}
+              onPick={dropPin}
+            />
+          }
+        >
+          {renderPanel()}
+        </MapLayout>
+      </KeyboardAvoidingView>
     </Modal>
   );
 });
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   locate: { justifyContent: 'flex-start', paddingHorizontal: SPACE.sm },
   failure: { gap: SPACE.sm, paddingVertical: SPACE.sm },
 });

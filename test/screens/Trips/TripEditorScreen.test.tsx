@@ -144,6 +144,23 @@ describe('Trip Editor', () => {
     expect(await saveAndGetStops(stores)).toMatchObject([{ time: null }]);
   });
 
+  it('shifts all stops with a postponed trip', async () => {
+    const stops = [
+      createStop(),
+      createStop({ id: 'last', date: '2027-07-17' }),
+    ];
+    const { stores } = await openEditor(createDraft({ stops }));
+
+    await press('Start, Thu 15 Jul');
+    await press('Thu 22 July');
+    await press('Shift all stops together');
+
+    expect(await saveAndGetStops(stores)).toMatchObject([
+      { date: '2027-07-22' },
+      { date: '2027-07-24' },
+    ]);
+  });
+
   it('removes a stop', async () => {
     const { stores } = await openEditor(createDraft({ stops: createStops(2) }));
 

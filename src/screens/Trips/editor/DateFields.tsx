@@ -9,8 +9,13 @@ import {
   countTripDays,
   isWithinTrip,
   type TripDraft,
+  type TripStop,
 } from '../../../domain/trip';
-import { changeStartDate, clampToTrip } from '../../../domain/tripSchedule';
+import {
+  changeStartDate,
+  clampToTrip,
+  shiftStopsIntoTrip,
+} from '../../../domain/tripSchedule';
 import { joinParts } from '../../../i18n/formatter';
 import { SPACE } from '../../../theme/metrics';
 import { DateButton } from './DateButton';
@@ -36,6 +41,9 @@ export function DateFields(): ReactElement {
   const strayStopCount = stops.filter(
     ({ date }) => !isWithinTrip(date, dates),
   ).length;
+  // With one stop, shifting and moving to the nearest day are the same.
+  const shiftedStops =
+    strayStopCount > 0 && stops.length > 1 && shiftStopsIntoTrip(stops, dates);
 
   function selectDate(date: string): void {
     const nextDates =
@@ -49,12 +57,8 @@ export function DateFields(): ReactElement {
     setOpenField(openField === 'startDate' ? 'endDate' : null);
   }
 
-  function moveStrayStops(): void {
-    setValue(
-      'stops',
-      stops.map((stop) => ({ ...stop, date: clampToTrip(stop.date, dates) })),
-      { shouldDirty: true, shouldValidate: true },
-    );
+  function setStops(nextStops: TripStop[]): void {
+    setValue('stops', nextStops, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -99,8 +103,22 @@ export function DateFields(): ReactElement {
           <Button
             label={t('trips.editor.moveStrayStops')}
             variant="secondary"
-            onPress={moveStrayStops}
+            onPress={() =>
+              setStops(
+                stops.map((stop) => ({
+                  ...stop,
+                  date: clampToTrip(stop.date, dates),
+                })),
+              )
+            }
           />
+          {shiftedStops && (
+            <Button
+              label={t('trips.editor.shiftStops')}
+              variant="secondary"
+              onPress={() => setStops(shiftedStops)}
+            />
+          )}
         </>
       )}
     </>
