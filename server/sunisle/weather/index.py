@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime, timedelta
 from functools import cached_property
@@ -36,10 +37,17 @@ def index_forecasts(forecasts: Iterable[ForecastSite]) -> SiteIndex[ForecastSite
 
 
 class WeatherIndex:
-    """An immutable view of the stored records. Each lookup structure is built on first use."""
+    """An immutable view of the stored records."""
 
     def __init__(self, records_by_feed: Mapping[str, Sequence[StoredRecord]]) -> None:
         self._records_by_feed = records_by_feed
+
+    async def build_lookups(self) -> None:
+        """Evaluates each cached property ahead of its first use, letting requests run between."""
+        for name, attribute in vars(WeatherIndex).items():
+            if isinstance(attribute, cached_property):
+                getattr(self, name)
+                await asyncio.sleep(0)
 
     @cached_property
     def last_received_at(self) -> datetime | None:

@@ -1,4 +1,5 @@
 import asyncio
+import time
 from datetime import datetime
 from typing import NamedTuple
 
@@ -24,6 +25,8 @@ from sunisle.weather.snapshot import serialize_snapshot
 MAX_CACHE_BYTES = 32 * 1024 * 1024
 # Snapshots are computed for the start of a time slot, so one serves the whole slot.
 TIME_SLOT_SECONDS = 300
+# New data outdates every snapshot at once. Spacing the rebuilds keeps latency level under load.
+MIN_REBUILD_INTERVAL_SECONDS = 0.003
 # A reload yields to requests after each batch.
 RELOAD_BATCH_SIZE = 25
 
@@ -31,8 +34,9 @@ FORECAST_POINTS_ADAPTER = TypeAdapter(list[ForecastPoint])
 
 
 class CachedSnapshot(NamedTuple):
-    # The index generation, the time slot and the hash of the warnings that it was built from.
-    version: tuple[int, int, int]
+    generation: int
+    time_slot: int
+    alerts_hash: int
     document: CompressedJson
 
 
@@ -59,6 +63,7 @@ class WeatherService:
         self._records_by_feed: dict[str, list[StoredRecord]] = {}
         self._index = WeatherIndex({})
         self._generation = 0
+        self._next_rebuild_time = 0.0
         self._forecast_points: CompressedJson | None = None
         self._snapshots: LRUCache[tuple[float, float], CachedSnapshot] = LRUCache(
             MAX_CACHE_BYTES, getsizeof=lambda snapshot: len(snapshot.document.body)
@@ -77,9 +82,11 @@ class WeatherService:
             for feed in WEATHER_FEEDS:
                 if revisions.get(feed.id) != self._revisions.get(feed.id):
                     records_by_feed[feed.id] = await load_records(session, feed)
+            index = WeatherIndex(records_by_feed)
+            await index.build_lookups()
             self._revisions = revisions
             self._records_by_feed = records_by_feed
-            self._index = WeatherIndex(records_by_feed)
+            self._index = index
             self._generation += 1
             self._forecast_points = None
 
@@ -91,9 +98,9 @@ class WeatherService:
         now = self._context.clock()
         alerts_json = warnings.serialize_active(now, cell.township_codes)
         time_slot = int(now.timestamp()) // TIME_SLOT_SECONDS
-        version = self._generation, time_slot, hash(alerts_json)
+        alerts_hash = hash(alerts_json)
         snapshot = self._snapshots.get(key)
-        if snapshot is None or snapshot.version != version:
+        if snapshot is None or self._should_rebuild(snapshot, time_slot, alerts_hash):
             document = serialize_snapshot(
                 self._index,
                 Location(*key, cell),
@@ -101,7 +108,9 @@ class WeatherService:
                 alerts_json=alerts_json,
                 is_sample_data=self._context.is_sample_data,
             )
-            snapshot = self._snapshots[key] = CachedSnapshot(version, compress_json(document))
+            snapshot = self._snapshots[key] = CachedSnapshot(
+                self._generation, time_slot, alerts_hash, compress_json(document)
+            )
         return snapshot.document
 
     def get_forecast_points(self) -> CompressedJson:
@@ -113,3 +122,13 @@ class WeatherService:
                 FORECAST_POINTS_ADAPTER.dump_json(self._index.forecast_points)
             )
         return self._forecast_points
+
+    def _should_rebuild(self, snapshot: CachedSnapshot, time_slot: int, alerts_hash: int) -> bool:
+        """New weather can wait its turn until the next time slot ends; a warning never waits."""
+        if snapshot.alerts_hash != alerts_hash or time_slot - snapshot.time_slot not in (0, 1):
+            return True
+        is_current = snapshot.generation == self._generation and snapshot.time_slot == time_slot
+        if is_current or time.monotonic() < self._next_rebuild_time:
+            return False
+        self._next_rebuild_time = time.monotonic() + MIN_REBUILD_INTERVAL_SECONDS
+        return True
