@@ -1,10 +1,13 @@
 /** The part of https://pannellum.org/documentation/api/ that the page calls. */
 interface PannellumViewer {
-  on(event: 'load' | 'error', listener: () => void): void;
+  on(
+    event: 'load' | 'error' | 'mousedown' | 'touchstart',
+    listener: () => void,
+  ): void;
   getYaw(): number;
   getPitch(): number;
-  lookAt(pitch: number, yaw: number, hfov: number, durationMs: number): void;
   getHfov(): number;
+  lookAt(pitch: number, yaw: number, hfov: number, durationMs: number): void;
 }
 
 declare const pannellum: {

@@ -18,47 +18,28 @@ body {
 }
 
 .hotspot {
+  display: grid;
+  place-items: center;
   width: 44px;
   height: 44px;
 }
 
-/* A pin whose tip is on the instrument, so that it does not cover it. */
 .hotspot span {
-  position: absolute;
-  bottom: 34px;
-  left: 6px;
-  width: 32px;
+  width: 30px;
   border-radius: 50%;
   background: #fffdf9;
-  box-shadow: 0 2px 8px rgb(0 0 0 / 35%);
+  box-shadow:
+    0 0 0 5px rgb(255 255 255 / 40%),
+    0 2px 10px rgb(0 0 0 / 45%);
   color: #80563a;
   font:
-    700 16px/32px system-ui,
+    700 15px/30px system-ui,
     sans-serif;
   text-align: center;
-  transform-origin: center bottom;
-}
-
-.hotspot span::after {
-  content: '';
-  position: absolute;
-  top: 100%;
-  left: 15px;
-  width: 2px;
-  height: 12px;
-  background: inherit;
-}
-
-/* Extends the touch target around the pin's head. */
-.hotspot span::before {
-  content: '';
-  position: absolute;
-  inset: -6px;
 }
 
 .hotspot.selected span {
   background: #80563a;
   color: #fff;
   outline: 2px solid #fff;
-  transform: scale(1.2);
 }

@@ -19,7 +19,8 @@ const VIEWER_OPTIONS = {
 };
 
 /** Aiming below a hotspot keeps it clear of the app's card at the bottom. */
-const SELECTION_PITCH_OFFSET_DEG = 8;
+const SELECTION_PITCH_OFFSET_DEG = 3;
+const SELECTION_HFOV_DEG = 45;
 
 let viewer: PannellumViewer;
 let hotspots: ViewDirection[] = [];
@@ -54,10 +55,17 @@ function openPanorama(imageUrl: string): void {
   });
   viewer.on('load', () => sendEvent({ type: 'loaded' }));
   viewer.on('error', () => sendEvent({ type: 'failed' }));
+  viewer.on('mousedown', () => sendEvent({ type: 'touched' }));
+  viewer.on('touchstart', () => sendEvent({ type: 'touched' }));
 }
 
-function turnTo({ yawDeg, pitchDeg }: ViewDirection, durationMs: number): void {
-  viewer.lookAt(pitchDeg, yawDeg, viewer.getHfov(), durationMs);
+function turnBy({ yawDeg, pitchDeg }: ViewDirection): void {
+  viewer.lookAt(
+    viewer.getPitch() + pitchDeg,
+    viewer.getYaw() + yawDeg,
+    viewer.getHfov(),
+    0,
+  );
 }
 
 function selectHotspot(hotspotIndex: number | null, durationMs: number): void {
@@ -69,8 +77,10 @@ function selectHotspot(hotspotIndex: number | null, durationMs: number): void {
     .querySelector(`[data-index="${hotspotIndex}"]`)
     ?.classList.add('selected');
   const { yawDeg, pitchDeg } = hotspots[hotspotIndex];
-  turnTo(
-    { yawDeg, pitchDeg: pitchDeg - SELECTION_PITCH_OFFSET_DEG },
+  viewer.lookAt(
+    pitchDeg - SELECTION_PITCH_OFFSET_DEG,
+    yawDeg,
+    SELECTION_HFOV_DEG,
     durationMs,
   );
 }
@@ -86,13 +96,7 @@ function runCommand(event: Event): void {
       selectHotspot(command.hotspotIndex, command.durationMs);
       break;
     case 'turnBy':
-      turnTo(
-        {
-          yawDeg: viewer.getYaw() + command.yawDeg,
-          pitchDeg: viewer.getPitch() + command.pitchDeg,
-        },
-        0,
-      );
+      turnBy(command);
       break;
   }
 }

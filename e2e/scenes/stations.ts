@@ -6,7 +6,7 @@ import { cacheBothLanguages, goOffline, waitForText } from '../support/content';
 import {
   YUSHAN_ID,
   failPanoramaImages,
-  getPin,
+  getMarker,
   waitForPanorama,
 } from '../support/panorama';
 import {
@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
     name: 'stations-no-match',
     async prepare(page) {
       await openStations(page);
-      await page.getByLabel('Station or county').fill('Tokyo');
+      await page.getByRole('searchbox').fill('Tokyo');
     },
   },
   {
@@ -134,7 +134,7 @@ export const scenes: Scene[] = [
     name: 'panorama-hotspot',
     async prepare(page) {
       await openViewer(page);
-      await getPin(page, 1).click();
+      await getMarker(page, 1).click();
     },
   },
   {

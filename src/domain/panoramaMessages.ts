@@ -13,5 +13,5 @@ export type PanoramaCommand =
   | { type: 'select'; hotspotIndex: number | null; durationMs: number };
 
 export type PanoramaEvent =
-  | { type: 'ready' | 'loaded' | 'failed' }
+  | { type: 'ready' | 'loaded' | 'failed' | 'touched' }
   | { type: 'hotspotPressed'; hotspotIndex: number };

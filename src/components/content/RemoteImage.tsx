@@ -70,7 +70,12 @@ export function RemoteImage({
             color={colors.accent}
           />
           {isDescribed && (
-            <AppText variant="caption" isMuted align="center">
+            <AppText
+              variant="caption"
+              isMuted
+              align="center"
+              style={styles.caption}
+            >
               {t('science.content.imageUnavailable')}
             </AppText>
           )}
@@ -87,4 +92,5 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     overflow: 'hidden',
   },
+  caption: { paddingHorizontal: SPACE.lg },
 });

@@ -14,7 +14,7 @@ import { Chip, ChipScroller } from '../../components/Chip';
 import type { PanoramaHotspot } from '../../domain/station';
 import { SPACE } from '../../theme/metrics';
 
-const MAX_TEXT_HEIGHT_RATIO = 0.28;
+const MAX_TEXT_HEIGHT_RATIO = 0.22;
 
 interface HotspotGuideProps {
   hotspots: readonly PanoramaHotspot[];
@@ -22,7 +22,7 @@ interface HotspotGuideProps {
   onSelect: (index: number | null) => void;
 }
 
-/** Matches the number that the page draws on the hotspot's pin. */
+/** Matches the number that the page draws on the hotspot's marker. */
 function formatHotspotTitle({ title }: PanoramaHotspot, index: number): string {
   return `${index + 1}. ${title}`;
 }
@@ -40,23 +40,19 @@ export function HotspotGuide({
     <>
       {selected && (
         <Card style={styles.card}>
-          <ScrollView
-            key={selected.id}
-            style={{ maxHeight }}
-            contentContainerStyle={styles.texts}
-          >
-            <AppText variant="cardTitle" role="heading">
+          <View style={styles.header}>
+            <AppText variant="cardTitle" role="heading" style={styles.title}>
               {selected.title}
             </AppText>
-            <AppText>{selected.text}</AppText>
-          </ScrollView>
-          <View style={styles.close}>
             <IconButton
               icon="close"
               label={t('common.close')}
               onPress={() => onSelect(null)}
             />
           </View>
+          <ScrollView key={selected.id} style={{ maxHeight }}>
+            <AppText>{selected.text}</AppText>
+          </ScrollView>
         </Card>
       )}
       <ChipScroller>
@@ -77,7 +73,11 @@ export function HotspotGuide({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingRight: SPACE.xs },
-  texts: { gap: SPACE.xs },
-  close: { marginTop: -SPACE.md },
+  card: { gap: 0, paddingTop: SPACE.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACE.md,
+  },
+  title: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { BackButton } from '../../components/ScreenFrame';
 import { SpringPressable } from '../../components/SpringPressable';
 import type { Station } from '../../domain/station';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -24,6 +25,8 @@ export function PanoramaHeader({
 }: PanoramaHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors, cardShadow } = useTheme();
+  // At large text sizes both lines would cover a third of the view.
+  const isNameShown = !(useIsCompact() && station.isPanoramaIllustration);
   return (
     <View
       style={[
@@ -33,9 +36,11 @@ export function PanoramaHeader({
     >
       <BackButton />
       <View style={styles.texts}>
-        <AppText variant="cardTitle" role="heading" numberOfLines={1}>
-          {station.name}
-        </AppText>
+        {isNameShown && (
+          <AppText variant="cardTitle" role="heading">
+            {station.name}
+          </AppText>
+        )}
         {station.isPanoramaIllustration && (
           <AppText variant="caption" isMuted>
             {t('stations.panorama.illustration')}

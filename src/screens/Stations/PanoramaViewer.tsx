@@ -34,14 +34,10 @@ export function PanoramaViewer({
   const page = usePanoramaPage(station, onFailure);
   const gyroscope = useGyroscopeTurns(page.turnBy);
 
-  function getHint(): string {
-    if (gyroscope.isOn) {
-      return t('stations.panorama.gyroscopeOn');
-    }
-    return station.panoramaHotspots.length > 0
+  const hint =
+    station.panoramaHotspots.length > 0
       ? t('stations.panorama.hotspotHint')
       : t('stations.panorama.hint');
-  }
 
   return (
     <View style={styles.screen}>
@@ -76,13 +72,8 @@ export function PanoramaViewer({
       </View>
       {page.isLoaded && (
         <View style={[styles.controls, { marginBottom: insets.bottom }]}>
-          {page.hotspotIndex === null && (
-            <Note
-              icon={
-                gyroscope.isOn ? 'rotate-orbit' : 'gesture-swipe-horizontal'
-              }
-              text={getHint()}
-            />
+          {!page.hasInteracted && (
+            <Note icon="gesture-swipe-horizontal" text={hint} />
           )}
           <HotspotGuide
             hotspots={station.panoramaHotspots}

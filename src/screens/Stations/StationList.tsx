@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ThumbnailRow } from '../../components/content/ThumbnailRow';
 import { SpringPressable } from '../../components/SpringPressable';
@@ -17,13 +18,13 @@ import { SETTING_ICONS } from './stationIcons';
 interface StationRowProps {
   station: StationSummary;
   origin: Coordinates | null;
-  hasSummary: boolean;
+  isOnlyRow: boolean;
 }
 
 function StationRow({
   station,
   origin,
-  hasSummary,
+  isOnlyRow,
 }: StationRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,23 +35,28 @@ function StationRow({
         distance: formatDistance(getDistanceKm(origin, station)),
       }),
   );
+  const openDetail = () =>
+    navigation.navigate('StationDetail', { stationId: station.id });
   return (
-    <SpringPressable
-      aria-label={`${station.name}, ${subtitle}`}
-      accessibilityHint={station.summary}
-      onPress={() =>
-        navigation.navigate('StationDetail', { stationId: station.id })
-      }
-      style={styles.row}
-    >
-      <ThumbnailRow
-        title={station.name}
-        subtitle={subtitle}
-        imageUrl={station.imageUrl}
-        fallbackIcon={SETTING_ICONS[station.setting]}
-      />
-      {hasSummary && <AppText variant="detail">{station.summary}</AppText>}
-    </SpringPressable>
+    <>
+      <SpringPressable
+        aria-label={`${station.name}, ${subtitle}`}
+        accessibilityHint={station.summary}
+        onPress={openDetail}
+        style={styles.row}
+      >
+        <ThumbnailRow
+          title={station.name}
+          subtitle={subtitle}
+          imageUrl={station.imageUrl}
+          fallbackIcon={SETTING_ICONS[station.setting]}
+        />
+        {isOnlyRow && <AppText variant="detail">{station.summary}</AppText>}
+      </SpringPressable>
+      {isOnlyRow && (
+        <Button label={t('stations.openDetail')} onPress={openDetail} />
+      )}
+    </>
   );
 }
 
@@ -81,7 +87,7 @@ export function StationList({
         <StationRow
           station={item}
           origin={origin}
-          hasSummary={stations.length === 1}
+          isOnlyRow={stations.length === 1}
         />
       )}
       ItemSeparatorComponent={Divider}
@@ -102,7 +108,7 @@ export function StationList({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.lg },
+  list: { flexGrow: 1, paddingHorizontal: SPACE.lg },
   row: { gap: SPACE.sm, paddingVertical: SPACE.sm },
   note: { paddingVertical: SPACE.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
 import { LoadFailure } from '../../components/LoadFailure';
 import { Skeleton } from '../../components/Skeleton';
 import type { Coordinates } from '../../domain/coordinates';
@@ -38,12 +39,16 @@ function Placeholder({
         </View>
       );
     case 'failed':
-      return <LoadFailure errorCode={state.errorCode} isInline />;
+      return <LoadFailure errorCode={state.errorCode} />;
     default:
       return (
-        <AppText isMuted>
-          {query ? t('stations.noMatch', { query }) : t('stations.empty')}
-        </AppText>
+        <EmptyState
+          icon={query ? 'magnify' : 'weather-windy'}
+          title={t('stations.emptyTitle')}
+          message={
+            query ? t('stations.noMatch', { query }) : t('stations.empty')
+          }
+        />
       );
   }
 }

@@ -70,7 +70,9 @@ const Readings = observer(function Readings({
         {joinParts(
           source &&
             (source.kind === 'station'
-              ? t('stations.detail.observedAt', { source: source.name })
+              ? t('stations.detail.observedAt', {
+                  source: formatter.formatSource(source),
+                })
               : t('stations.detail.temperatureIsForecast')),
           formatter.formatAttribution(snapshot),
         )}

@@ -21,10 +21,10 @@ import { StationPanel } from './StationPanel';
 
 /** Includes Kinmen, and leaves Matsu clear of the search field. */
 const NETWORK_REGION: MapRegion = {
-  lat: 24.5,
+  lat: 24.45,
   lon: 120.2,
   latDelta: 5.9,
-  lonDelta: 4.6,
+  lonDelta: 4.8,
 };
 const NO_STATIONS: StationSummary[] = [];
 
@@ -40,12 +40,14 @@ export const StationsScreen = observer(function StationsScreen() {
 
   const stations = getRemoteData(state) ?? NO_STATIONS;
   const isSearching = query.trim() !== '';
-  const isExpanded = isSearching || isListExpanded || !hasMap;
+  const isEmpty = state.status !== 'loading' && stations.length === 0;
+  const isListOnly = isSearching || isEmpty || !hasMap;
+  const isExpanded = isListOnly || isListExpanded;
   const selection = stations.filter(({ id }) => selectedIds.includes(id));
   const isSelectionShown = selection.length > 0 && !isSearching;
 
   function renderAction(): ReactNode {
-    if (isSearching || !hasMap) {
+    if (isListOnly) {
       return null;
     }
     if (isSelectionShown) {

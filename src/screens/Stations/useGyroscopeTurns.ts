@@ -38,5 +38,12 @@ export function useGyroscopeTurns(onTurn: (turn: ViewDirection) => void): {
     );
   }, [isOn, isFocused, services]);
 
-  return { isOn, toggle: () => setIsOn(!isOn) };
+  function toggle(): void {
+    if (!isOn) {
+      toasts.showInfo(t('stations.panorama.gyroscopeOn'));
+    }
+    setIsOn(!isOn);
+  }
+
+  return { isOn, toggle };
 }

@@ -21,13 +21,15 @@ const TURN_DURATION_MS = 700;
 interface PanoramaPage {
   pageRef: RefObject<WebPageHandle | null>;
   isLoaded: boolean;
+  /** The user has touched the view or selected a hotspot. */
+  hasInteracted: boolean;
   hotspotIndex: number | null;
   handleMessage: (message: string) => void;
   selectHotspot: (hotspotIndex: number | null) => void;
   turnBy: (turn: ViewDirection) => void;
 }
 
-/** The app's side of the conversation with panorama-page/viewer.ts. */
+/** The app's side of the message protocol of panorama-page/viewer.ts. */
 export function usePanoramaPage(
   station: Station,
   onFailure: () => void,
@@ -35,6 +37,7 @@ export function usePanoramaPage(
   const isMotionReduced = useReducedMotion();
   const pageRef = useRef<WebPageHandle>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const [hasInteracted, setHasInteracted] = useState(false);
   const [hotspotIndex, setHotspotIndex] = useState<number | null>(null);
 
   const reportTimeout = useEffectEvent(onFailure);
@@ -51,6 +54,7 @@ export function usePanoramaPage(
   }
 
   function selectHotspot(index: number | null): void {
+    setHasInteracted(true);
     setHotspotIndex(index);
     sendCommand({
       type: 'select',
@@ -78,6 +82,9 @@ export function usePanoramaPage(
       case 'failed':
         onFailure();
         break;
+      case 'touched':
+        setHasInteracted(true);
+        break;
       case 'hotspotPressed':
         selectHotspot(event.hotspotIndex);
         break;
@@ -87,6 +94,7 @@ export function usePanoramaPage(
   return {
     pageRef,
     isLoaded,
+    hasInteracted,
     hotspotIndex,
     handleMessage,
     selectHotspot,
