@@ -108,7 +108,7 @@ export function StationList({
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: SPACE.lg },
+  list: { paddingHorizontal: SPACE.lg },
   row: { gap: SPACE.sm, paddingVertical: SPACE.sm },
   note: { paddingVertical: SPACE.sm },
 });
