@@ -1,4 +1,6 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const escapeRegExp = require('escape-string-regexp');
 
 const defaultConfig = getDefaultConfig(__dirname);
 const { assetExts, sourceExts } = defaultConfig.resolver;
@@ -12,6 +14,7 @@ module.exports = mergeConfig(defaultConfig, {
   resolver: {
     assetExts: assetExts.filter((extension) => extension !== 'svg'),
     sourceExts: [...sourceExts, 'svg'],
-    blockList: [/[/\\]\.venv[/\\]/],
+    // The server's tools create and delete directories fast enough to crash Metro's file watcher.
+    blockList: [new RegExp(`^${escapeRegExp(path.join(__dirname, 'server'))}`)],
   },
 });
