@@ -77,7 +77,8 @@ export const warnings = {
       third: 'Allow extra time to travel, and go indoors if you hear thunder.',
     },
     typhoon: {
-      first: 'Stay indoors, away from the coast and the mountains.',
+      first:
+        'Stay indoors and away from windows. Avoid the coast and the mountains.',
       second:
         'Bring in loose objects, charge your phone, and keep water and a torch at hand.',
       third:
@@ -86,16 +87,16 @@ export const warnings = {
     earthquake: {
       first: 'Expect aftershocks: drop, cover and hold on.',
       second:
-        'Check for gas leaks and damage. Use the stairs rather than the lift.',
+        'If you smell gas, touch no switches or flames and get out. Leave a damaged building by the stairs, never the lift.',
       third:
-        'Keep off mountain roads, and move to high ground if you felt strong shaking on the coast.',
+        'Keep off mountain roads, and move to high ground if you felt strong or long shaking on the coast.',
     },
     heat: {
       first: 'Drink water often and avoid exercise around midday.',
       second:
         'Check on children and older people, and never leave anyone in a parked car.',
       third:
-        'Cool anyone who is dizzy or sick. Call 119 if they are confused or faint.',
+        'Cool anyone who is dizzy or sick and get medical help. Call 119 if they are confused or pass out.',
     },
     cold: {
       first: 'Dress in layers, and cover your head, neck and hands.',
@@ -110,7 +111,7 @@ export const warnings = {
       third: 'If someone is swept away, call 118. Do not go in after them.',
     },
     strong_wind: {
-      first: 'Keep clear of trees, signs and scaffolding.',
+      first: 'Keep clear of trees, signs, scaffolding and fallen power lines.',
       second: 'Secure or bring in anything that could blow away.',
       third:
         'Slow down on bridges and coast roads, and check ferries and flights before you go.',
