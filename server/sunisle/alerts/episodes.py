@@ -11,10 +11,10 @@ from sunisle.alerts.models import EpisodeRecord, ReportRecord
 from sunisle.alerts.schemas import WARNING_LIST
 from sunisle.alerts.sources import list_sources
 from sunisle.alerts.warnings import (
-    EpisodeKey,
     build_warnings,
     create_episode_id,
-    group_by_episode,
+    group_by_county,
+    group_by_earthquake,
 )
 
 # A reissue can come some minutes after the previous message has expired.
@@ -31,19 +31,24 @@ def update_episodes(session: Session, kind: WarningKind, now: datetime) -> None:
     ).all()
     reports = [FeedReport.model_validate_json(record.report) for record in records]
     checked_at = min(record.checked_at for record in records)
-    bulletins_by_key = group_by_episode(
-        bulletin
-        for report in reports
-        for bulletin in report.bulletins
-        if bulletin.kind == kind and bulletin.expires_at > now
-    )
+    episodes = session.scalars(select(EpisodeRecord).where(EpisodeRecord.kind == kind)).all()
 
-    for episode in session.scalars(select(EpisodeRecord).where(EpisodeRecord.kind == kind)).all():
-        key = EpisodeKey(kind, episode.scope)
-        if now > episode.ends_at + MAX_UNOBSERVED_GAP:
+    bulletins = _list_active_bulletins(reports, kind, now)
+    if kind == WarningKind.EARTHQUAKE:
+        bulletins_by_scope = group_by_earthquake(bulletins, [item.scope for item in episodes])
+    else:
+        bulletins_by_scope = group_by_county(bulletins)
+    land_warnings = group_by_county(_list_active_bulletins(reports, WarningKind.TYPHOON, now))
+
+    for episode in episodes:
+        if _is_followed_by_a_gap(episode, bulletins_by_scope.get(episode.scope, []), now):
             session.delete(episode)
-        elif key in bulletins_by_key:
-            _apply_bulletins(episode, bulletins_by_key.pop(key))
+        elif episode.scope in bulletins_by_scope:
+            _apply_bulletins(episode, bulletins_by_scope.pop(episode.scope))
+        elif episode.scope in land_warnings:
+            # A land warning only hides the sea warning, which reappears as the typhoon leaves.
+            episode.ends_at = max(item.expires_at for item in land_warnings[episode.scope])
+            episode.warnings = "[]"
         elif _is_cancelled(episode, reports) or checked_at > episode.ends_at + MAX_OBSERVED_GAP:
             session.delete(episode)
         else:
@@ -52,18 +57,40 @@ def update_episodes(session: Session, kind: WarningKind, now: datetime) -> None:
     # A new episode can take the primary key of one that was deleted above.
     session.flush()
 
-    for key, bulletins in bulletins_by_key.items():
-        episode_id = create_episode_id(key, bulletins)
-        episode = EpisodeRecord(kind=kind, scope=key.scope, episode_id=episode_id)
-        _apply_bulletins(episode, bulletins)
+    for scope, scope_bulletins in bulletins_by_scope.items():
+        episode_id = create_episode_id(kind, scope, scope_bulletins)
+        episode = EpisodeRecord(kind=kind, scope=scope, episode_id=episode_id)
+        _apply_bulletins(episode, scope_bulletins)
         session.add(episode)
+
+
+def _list_active_bulletins(
+    reports: list[FeedReport], kind: WarningKind, now: datetime
+) -> list[Bulletin]:
+    return [
+        bulletin
+        for report in reports
+        for bulletin in report.bulletins
+        if bulletin.kind == kind and bulletin.expires_at > now
+    ]
+
+
+def _is_followed_by_a_gap(episode: EpisodeRecord, bulletins: list[Bulletin], now: datetime) -> bool:
+    if now > episode.ends_at + MAX_UNOBSERVED_GAP:
+        return True
+    # Tomorrow's heat warning can be issued minutes after today's has expired.
+    onset_at = min((bulletin.onset_at for bulletin in bulletins), default=now)
+    return episode.ends_at <= now and onset_at > now + MAX_OBSERVED_GAP
 
 
 def _is_cancelled(episode: EpisodeRecord, reports: list[FeedReport]) -> bool:
     # A feed keeps its last cancellation for months, so only a later one counts.
     return any(
-        report.has_cancellation and report.issued_at and report.issued_at >= episode.issued_at
+        code.startswith(episode.scope)
         for report in reports
+        for cancellation in report.cancellations
+        if cancellation.issued_at >= episode.issued_at
+        for code in cancellation.township_codes
     )
 
 

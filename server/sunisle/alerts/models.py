@@ -12,6 +12,7 @@ class ReportRecord(Base):
     __tablename__ = "warning_reports"
 
     dataset_id: Mapped[str] = mapped_column(primary_key=True)
+    # When the feed last gave a reply that cannot have lacked a warning.
     checked_at: Mapped[datetime]
     # A FeedReport as JSON.
     report: Mapped[str] = mapped_column(Text)
@@ -23,6 +24,7 @@ class EpisodeRecord(Base):
     __tablename__ = "warning_episodes"
 
     kind: Mapped[str] = mapped_column(primary_key=True)
+    # A county code, or the origin time of an earthquake.
     scope: Mapped[str] = mapped_column(primary_key=True)
     episode_id: Mapped[str]
     issued_at: Mapped[datetime]

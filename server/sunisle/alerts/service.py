@@ -1,18 +1,20 @@
-from datetime import datetime
+from datetime import UTC, datetime
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sunisle.alerts.bulletins import FeedReport, merge_reports
+from sunisle.alerts.bulletins import FeedReport
 from sunisle.alerts.episodes import update_episodes
 from sunisle.alerts.index import WarningIndex
 from sunisle.alerts.levels import WarningKind
+from sunisle.alerts.merging import merge_reports
 from sunisle.alerts.models import EpisodeRecord, ReportRecord
 from sunisle.alerts.schemas import WARNING_LIST
 from sunisle.alerts.sources import WarningSource, list_sources
 from sunisle.ingestion.feed import MISSED_INTERVALS_UNTIL_OVERDUE, FeedResult, FeedRun
 
 WARNINGS_CHANNEL = "warnings"
+NEVER_CHECKED_AT = datetime.fromtimestamp(0, UTC)
 
 
 def ingest_source(source: WarningSource, run: FeedRun) -> FeedResult:
@@ -24,7 +26,12 @@ def ingest_source(source: WarningSource, run: FeedRun) -> FeedResult:
     # so that a slow feed delays no other.
     run.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(WARNINGS_CHANNEL))))
     report = merge_reports(stored, latest, run.now).model_dump_json()
-    run.session.merge(ReportRecord(dataset_id=source.dataset_id, checked_at=run.now, report=report))
+    checked_at = run.now
+    if latest.may_lack_warnings(run.now):
+        checked_at = record.checked_at if record else NEVER_CHECKED_AT
+    run.session.merge(
+        ReportRecord(dataset_id=source.dataset_id, checked_at=checked_at, report=report)
+    )
     for kind in source.kinds:
         update_episodes(run.session, kind, run.now)
     return FeedResult(record_count=len(latest.bulletins), skipped_count=latest.skipped_count)

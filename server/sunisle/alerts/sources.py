@@ -17,6 +17,7 @@ from sunisle.providers.sea_alerts import parse_sea_alert_feed
 RAIN_FALLBACK_DATASET_ID = "W-C0033-002"
 # A significant report is about 55 kB, and the feed is read every minute.
 EARTHQUAKE_REPORT_COUNT = 3
+EARTHQUAKE_BACKLOG_COUNT = 20
 
 logger = logging.getLogger(__name__)
 
@@ -48,10 +49,18 @@ def read_rain(source: WarningSource, client: ProviderClient, stored: FeedReport)
 
 
 def read_earthquakes(
-    source: WarningSource, client: ProviderClient, _stored: FeedReport
+    source: WarningSource, client: ProviderClient, stored: FeedReport
 ) -> FeedReport:
-    params = {"limit": str(EARTHQUAKE_REPORT_COUNT)}
-    return parse_earthquake_feed(client.fetch_cwa_rest(source.dataset_id, params))
+    def fetch_reports(count: int) -> FeedReport:
+        body = client.fetch_cwa_rest(source.dataset_id, {"limit": str(count)})
+        return parse_earthquake_feed(body)
+
+    latest = fetch_reports(EARTHQUAKE_REPORT_COUNT)
+    new_times = [time for time in latest.origin_times if not stored.lists_earthquake(time)]
+    # When every report is new, aftershocks may have displaced the main shock.
+    if len(new_times) >= EARTHQUAKE_REPORT_COUNT:
+        return fetch_reports(EARTHQUAKE_BACKLOG_COUNT)
+    return latest
 
 
 def read_sea_alerts(

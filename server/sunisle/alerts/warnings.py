@@ -1,9 +1,9 @@
 """Turns bulletins into warnings: one for each episode and level."""
 
 from collections.abc import Iterable, Set
-from typing import NamedTuple
+from datetime import datetime
 
-from sunisle.alerts.bulletins import Bulletin
+from sunisle.alerts.bulletins import Bulletin, is_same_earthquake
 from sunisle.alerts.levels import LEVELS, WarningKind
 from sunisle.alerts.schemas import Warning, WarningTitle
 from sunisle.clock import to_taiwan_time
@@ -12,34 +12,41 @@ from sunisle.geography.townships import get_townships_by_county
 ID_TIME_FORMAT = "%Y%m%dT%H%M%S"
 
 
-class EpisodeKey(NamedTuple):
-    kind: WarningKind
-    # A county code, or the origin time of an earthquake.
-    scope: str
-
-
-def group_by_episode(bulletins: Iterable[Bulletin]) -> dict[EpisodeKey, list[Bulletin]]:
-    groups: dict[EpisodeKey, list[Bulletin]] = {}
+def group_by_county(bulletins: Iterable[Bulletin]) -> dict[str, list[Bulletin]]:
+    groups: dict[str, list[Bulletin]] = {}
     for bulletin in bulletins:
-        if bulletin.kind == WarningKind.EARTHQUAKE:
-            origin_time = to_taiwan_time(bulletin.onset_at).strftime(ID_TIME_FORMAT)
-            groups.setdefault(EpisodeKey(bulletin.kind, origin_time), []).append(bulletin)
-            continue
         for county_code, townships in get_townships_by_county().items():
             if codes := bulletin.township_codes & {township.code for township in townships}:
                 county_bulletin = bulletin.model_copy(update={"township_codes": codes})
-                groups.setdefault(EpisodeKey(bulletin.kind, county_code), []).append(
-                    county_bulletin
-                )
+                groups.setdefault(county_code, []).append(county_bulletin)
     return groups
 
 
-def create_episode_id(key: EpisodeKey, bulletins: list[Bulletin]) -> str:
+def group_by_earthquake(
+    bulletins: Iterable[Bulletin], known_scopes: list[str]
+) -> dict[str, list[Bulletin]]:
+    """The scope of an earthquake is the origin time that was reported first."""
+    groups: dict[str, list[Bulletin]] = {}
+    for bulletin in bulletins:
+        matching_scopes = (
+            scope
+            for scope in (*known_scopes, *groups)
+            if is_same_earthquake(bulletin.onset_at, to_taiwan_time(datetime.fromisoformat(scope)))
+        )
+        scope = next(matching_scopes, _format_id_time(bulletin.onset_at))
+        groups.setdefault(scope, []).append(bulletin)
+    return groups
+
+
+def create_episode_id(kind: WarningKind, scope: str, bulletins: list[Bulletin]) -> str:
     """The id depends only on the first bulletins, so a replayed reply gives the same one."""
-    if key.kind == WarningKind.EARTHQUAKE:
-        return f"{key.kind}-{key.scope}"
-    issued_at = to_taiwan_time(min(bulletin.issued_at for bulletin in bulletins))
-    return f"{key.kind}-{key.scope}-{issued_at.strftime(ID_TIME_FORMAT)}"
+    if kind == WarningKind.EARTHQUAKE:
+        return f"{kind}-{scope}"
+    return f"{kind}-{scope}-{_format_id_time(min(item.issued_at for item in bulletins))}"
+
+
+def _format_id_time(time: datetime) -> str:
+    return to_taiwan_time(time).strftime(ID_TIME_FORMAT)
 
 
 def build_warnings(episode_id: str, bulletins: list[Bulletin]) -> list[Warning]:

@@ -13,12 +13,14 @@ from sunisle.providers.warning_reports import (
     RAIN_LEVELS,
     OptionalProviderTime,
     combine_areas,
+    create_cancellation_report,
     find_level,
     get_expiry,
     parse_messages,
 )
 
 COLOR_LEVELS = {"黃色": 1, "橙色": 2, "紅色": 3}
+RAIN_COLOR_LEVELS = COLOR_LEVELS | {"紫色": 4}
 
 
 def flatten_text(node: object) -> str:
@@ -57,7 +59,7 @@ class CapArea(CapModel):
 
     @property
     def is_sea_area(self) -> bool:
-        return self.area_desc.endswith("海面") or "海峽" in self.area_desc
+        return self.area_desc.endswith(("海面", "海域")) or "海峽" in self.area_desc
 
     def resolve_townships(self) -> frozenset[str] | None:
         geocode = self.geocode and self.geocode.value
@@ -97,11 +99,12 @@ def parse_cap_feed(body: bytes, kind: WarningKind) -> FeedReport:
 
 def _parse_info(item: object, kind: WarningKind) -> FeedReport:
     info = CapInfo.model_validate(item)
+    areas = [area.resolve_townships() for area in info.area]
     # A cancellation lists all 22 counties and expires in the future, like a nationwide warning.
     if info.urgency == "Past" or info.headline.startswith("解除"):
-        return FeedReport(issued_at=info.effective, has_cancellation=True)
+        return create_cancellation_report(info.effective, areas)
 
-    codes = combine_areas(area.resolve_townships() for area in info.area)
+    codes = combine_areas(areas)
     if kind == WarningKind.TYPHOON:
         land_areas = [area.resolve_townships() or () for area in info.area if not area.is_sea_area]
         land_codes = frozenset[str]().union(*land_areas)
@@ -114,14 +117,15 @@ def _parse_info(item: object, kind: WarningKind) -> FeedReport:
     else:
         bulletins = [info.create_bulletin(kind, _read_level(info, kind), codes)]
     return FeedReport(
-        bulletins=[item for item in bulletins if item.township_codes], issued_at=info.effective
+        bulletins=[item for item in bulletins if item.township_codes],
+        issued_at=info.effective,
+        skipped_count=areas.count(None),
     )
 
 
 def _read_level(info: CapInfo, kind: WarningKind) -> int:
     # CAP's own `severity` does not follow CWA's levels. An unknown label keeps the warning.
-    label = info.get_parameter("severity_level")
-    color_level = find_level(label + info.get_parameter("alert_color"), COLOR_LEVELS)
-    if kind == WarningKind.HEAVY_RAIN:
-        return find_level(label, RAIN_LEVELS) or find_level(info.headline, RAIN_LEVELS) or 1
-    return color_level or 1
+    keywords = RAIN_LEVELS | RAIN_COLOR_LEVELS if kind == WarningKind.HEAVY_RAIN else COLOR_LEVELS
+    # The headline comes last, because it names the highest level of the whole message.
+    labels = info.get_parameter("severity_level"), info.get_parameter("alert_color"), info.headline
+    return next(filter(None, (find_level(label, keywords) for label in labels)), 1)

@@ -17,8 +17,8 @@ INTENSITY_LEVELS = {"3級": 1, "4級": 2, "5弱": 3, "5強": 4, "6弱": 5, "6強
 
 class ShakingArea(ProviderModel):
     # A summary row joins several counties with `、`.
-    county_name: str
-    area_intensity: str
+    county_name: str | None = None
+    area_intensity: str | None = None
 
 
 class EarthquakeReport(ProviderModel):
@@ -38,8 +38,8 @@ def _parse_report(item: object) -> FeedReport:
     issued_at = report.issue_time or report.origin_time
     level_by_code: dict[str, int] = {}
     for area in report.areas:
-        if level := find_level(area.area_intensity, INTENSITY_LEVELS):
-            for county_name in area.county_name.split("、"):
+        if level := find_level(area.area_intensity or "", INTENSITY_LEVELS):
+            for county_name in (area.county_name or "").split("、"):
                 for code in resolve_area_name(county_name) or ():
                     level_by_code[code] = max(level, level_by_code.get(code, level))
     bulletins = [
@@ -57,4 +57,4 @@ def _parse_report(item: object) -> FeedReport:
         )
         for level in sorted(set(level_by_code.values()))
     ]
-    return FeedReport(bulletins=bulletins, issued_at=issued_at)
+    return FeedReport(bulletins=bulletins, origin_times=[report.origin_time], issued_at=issued_at)

@@ -1,5 +1,7 @@
 """W-C0033-002, which carries the rain warning by county when the CAP feed is unreadable."""
 
+from functools import partial
+
 from pydantic import AliasPath, Field
 
 from sunisle.alerts.bulletins import Bulletin, FeedReport
@@ -11,6 +13,7 @@ from sunisle.providers.warning_reports import (
     RAIN_LEVELS,
     OptionalProviderTime,
     combine_areas,
+    create_cancellation_report,
     find_level,
     get_expiry,
     parse_messages,
@@ -31,6 +34,7 @@ class DatasetInfo(CapModel):
 class HazardRecord(CapModel):
     dataset_info: DatasetInfo
     text: CapText = Field("", validation_alias=AliasPath("contents", "content", "contentText"))
+    hazard_conditions: object = None
 
 
 def parse_rain_fallback(body: bytes) -> FeedReport:
@@ -44,26 +48,40 @@ def _select_texts(document: object, path: str) -> list[str]:
 def _parse_record(item: object) -> FeedReport:
     record = HazardRecord.model_validate(item)
     info = record.dataset_info
-    onset_at = info.valid_time.start_time or info.issue_time
-    bulletins = []
-    for hazard in select_path(item, "hazardConditions.hazards.hazard.info") or []:
-        if level := find_level("".join(_select_texts(hazard, "phenomena")), RAIN_LEVELS):
-            area_names = _select_texts(hazard, "affectedAreas.location.locationName")
-            bulletins.append(
-                Bulletin(
-                    kind=WarningKind.HEAVY_RAIN,
-                    level=level,
-                    township_codes=combine_areas(map(resolve_area_name, area_names)),
-                    text=record.text,
-                    issued_at=info.issue_time,
-                    onset_at=onset_at,
-                    expires_at=get_expiry(info.valid_time.end_time, onset_at),
-                )
-            )
-    if not bulletins and find_level(info.dataset_description, RAIN_LEVELS) is None:
+    hazards = [
+        hazard
+        for hazard in select_path(record.hazard_conditions, "hazards.hazard.info") or []
+        if _find_rain_level(hazard)
+    ]
+    if hazards:
+        return parse_messages(hazards, partial(_parse_hazard, record))
+    if find_level(info.dataset_description, RAIN_LEVELS) is None:
         # The dataset also holds wind and fog records.
         return FeedReport()
+    if record.hazard_conditions:
+        raise ValueError("hazardConditions of a rain record has no rain hazard")
     # A cancellation keeps its title and a future end time, but has no hazards.
+    return create_cancellation_report(info.issue_time)
+
+
+def _find_rain_level(hazard: object) -> int | None:
+    return find_level("".join(_select_texts(hazard, "phenomena")), RAIN_LEVELS)
+
+
+def _parse_hazard(record: HazardRecord, hazard: object) -> FeedReport:
+    info = record.dataset_info
+    area_names = _select_texts(hazard, "affectedAreas.location.locationName")
+    areas = [resolve_area_name(name) for name in area_names]
+    onset_at = info.valid_time.start_time or info.issue_time
+    bulletin = Bulletin(
+        kind=WarningKind.HEAVY_RAIN,
+        level=_find_rain_level(hazard),
+        township_codes=combine_areas(areas),
+        text=record.text,
+        issued_at=info.issue_time,
+        onset_at=onset_at,
+        expires_at=get_expiry(info.valid_time.end_time, onset_at),
+    )
     return FeedReport(
-        bulletins=bulletins, issued_at=info.issue_time, has_cancellation=not bulletins
+        bulletins=[bulletin], issued_at=info.issue_time, skipped_count=areas.count(None)
     )

@@ -15,7 +15,8 @@ from sunisle.providers.warning_reports import find_level, parse_messages
 # The feeds state no expiry and are updated hourly.
 ALERT_VALIDITY = timedelta(hours=3)
 ALERT_RADIUS_KM = 25
-NORMAL_STATUSES = ("低於警戒", "None")
+# Below a threshold, or no data.
+NORMAL_STATUS_PREFIXES = ("低於", "None")
 STATUS_LEVELS: dict[str, int] = {
     "注意": MarineLevel.SPRING_TIDE,
     "大潮": MarineLevel.SPRING_TIDE,
@@ -76,7 +77,7 @@ OBSERVATION_PATH = ("StationObsTimes", "StationObsTime")
 class StationAlert(ProviderModel):
     station_name: str
     end_time: ProviderTime = Field(validation_alias=AliasPath(*OBSERVATION_PATH, "EndTime"))
-    status: str = Field(
+    status: str | None = Field(
         validation_alias=AliasPath(*OBSERVATION_PATH, "WeatherElements", "WarningStatus")
     )
 
@@ -88,7 +89,7 @@ def parse_sea_alert_feed(body: bytes) -> FeedReport:
 
 def _parse_station(item: object) -> FeedReport:
     station = StationAlert.model_validate(item)
-    if station.status in NORMAL_STATUSES:
+    if not station.status or station.status.startswith(NORMAL_STATUS_PREFIXES):
         return FeedReport(issued_at=station.end_time)
     level = find_level(station.status, STATUS_LEVELS)
     if level is None or station.station_name not in STATION_POSITIONS:

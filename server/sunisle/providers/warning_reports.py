@@ -4,9 +4,10 @@ from collections.abc import Callable, Iterable
 from datetime import datetime, timedelta
 from typing import Annotated
 
-from pydantic import BeforeValidator
+from pydantic import ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
-from sunisle.alerts.bulletins import FeedReport
+from sunisle.alerts.bulletins import Cancellation, FeedReport
+from sunisle.geography.townships import get_townships
 from sunisle.providers.errors import ProviderError
 from sunisle.providers.parsing import ProviderTime, parse_records
 
@@ -15,7 +16,16 @@ DEFAULT_VALIDITY = timedelta(hours=12)
 
 RAIN_LEVELS = {"大雨": 1, "豪雨": 2, "大豪雨": 3, "超大豪雨": 4}
 
-OptionalProviderTime = Annotated[ProviderTime | None, BeforeValidator(lambda value: value or None)]
+
+def discard_invalid_value(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
+# A warning is kept when only an optional time is unreadable.
+OptionalProviderTime = Annotated[ProviderTime | None, WrapValidator(discard_invalid_value)]
 
 
 def get_expiry(expires_at: datetime | None, onset_at: datetime) -> datetime:
@@ -36,6 +46,15 @@ def combine_areas(areas: Iterable[frozenset[str] | None]) -> frozenset[str]:
     return frozenset[str]().union(*known_areas)
 
 
+def create_cancellation_report(
+    issued_at: datetime, areas: Iterable[frozenset[str] | None] = ()
+) -> FeedReport:
+    """A cancellation that names no known area applies nationwide."""
+    codes = frozenset[str]().union(*filter(None, areas)) or frozenset(get_townships())
+    cancellation = Cancellation(issued_at=issued_at, township_codes=codes)
+    return FeedReport(cancellations=[cancellation], issued_at=issued_at)
+
+
 def parse_messages(
     items: list[object], parse_message: Callable[[object], FeedReport]
 ) -> FeedReport:
@@ -43,9 +62,11 @@ def parse_messages(
     result = parse_records(items, parse_message)
     if items and not result.records:
         raise ProviderError(f"None of the {len(items)} messages is readable")
+    reports = result.records
     return FeedReport(
-        bulletins=[bulletin for report in result.records for bulletin in report.bulletins],
-        issued_at=max((item.issued_at for item in result.records if item.issued_at), default=None),
-        has_cancellation=any(report.has_cancellation for report in result.records),
-        skipped_count=result.skipped_count,
+        bulletins=[bulletin for report in reports for bulletin in report.bulletins],
+        cancellations=[cancellation for report in reports for cancellation in report.cancellations],
+        origin_times=[time for report in reports for time in report.origin_times],
+        issued_at=max((report.issued_at for report in reports if report.issued_at), default=None),
+        skipped_count=result.skipped_count + sum(report.skipped_count for report in reports),
     )

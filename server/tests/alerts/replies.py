@@ -2,6 +2,7 @@
 
 RAIN = "W-C0033-003"
 RAIN_FALLBACK = "W-C0033-002"
+HEAT = "W-C0033-005"
 TYPHOON = "W-C0034-001"
 EARTHQUAKES = "E-A0015-001"
 LOCAL_EARTHQUAKES = "E-A0016-001"
@@ -10,6 +11,10 @@ WAVES = "O-B0070-001"
 DAAN = "6300300"
 WENSHAN = "6300800"
 BANQIAO = "6500100"
+
+
+def list_ids(warnings):
+    return [warning.id for warning in warnings]
 
 
 def format_time(time):
@@ -37,16 +42,18 @@ def build_rain_reply(*geocodes, **options):
     return build_cap_reply(build_info(*geocodes, **options))
 
 
+def build_cancellation(*geocodes, effective):
+    return build_info(*geocodes, effective=effective, urgency="Past", headline="解除大雨特報")
+
+
 def build_cancellation_reply(effective):
-    return build_rain_reply(
-        "63", "65", effective=effective, urgency="Past", headline="解除大雨特報"
-    )
+    return build_cap_reply(build_cancellation("63", "65", effective=effective))
 
 
-def build_typhoon_reply(*, sea_areas, county_codes=()):
+def build_typhoon_reply(*, sea_areas, county_codes=(), **options):
     areas = [{"areaDesc": name, "polygon": "25,122 26,122 26,123"} for name in sea_areas]
     areas += [{"areaDesc": "", "geocode": {"value": code}} for code in county_codes]
-    return build_cap_reply(build_info(area=areas))
+    return build_cap_reply(build_info(area=areas, **options))
 
 
 def build_fallback_reply(*area_names, issue_time):
@@ -65,11 +72,11 @@ def build_fallback_reply(*area_names, issue_time):
     return {"records": {"record": [record]}}
 
 
-def build_earthquake(origin_time, intensities):
+def build_earthquake(origin_time, intensities, *, second=0):
     return {
         "EarthquakeNo": 115000,
         "ReportContent": "有感地震。",
-        "EarthquakeInfo": {"OriginTime": f"2026-09-24 {origin_time}:00"},
+        "EarthquakeInfo": {"OriginTime": f"2026-09-24 {origin_time}:{second:02}"},
         "Intensity": {
             "ShakingArea": [
                 {"CountyName": name, "AreaIntensity": value} for name, value in intensities.items()

@@ -8,6 +8,8 @@ from tests.alerts.replies import (
     DAAN,
     RAIN,
     TYPHOON,
+    build_cap_reply,
+    build_info,
     build_rain_reply,
     build_typhoon_reply,
 )
@@ -103,6 +105,23 @@ def test_kind_is_overdue_when_one_of_its_feeds_is(context, get_warnings, clock):
     ingest(context, *(item.dataset_id for item in SOURCES if item.dataset_id != "E-A0016-001"))
 
     assert get_warnings().headers[OVERDUE_HEADER] == "earthquake"
+
+
+def test_kind_with_an_unreadable_message_is_overdue(ingest_reply, get_warnings):
+    ingest_reply(RAIN, build_cap_reply(build_info(), {"effective": "-"}))
+
+    assert "heavy_rain" in get_warnings().headers[OVERDUE_HEADER]
+
+
+def test_expired_message_with_an_unknown_area_is_not_overdue(ingest_reply, get_warnings, clock):
+    clock.advance(days=200)
+    ingest_reply(RAIN, build_rain_reply(DAAN, "99999"))
+
+    assert "heavy_rain" not in get_warnings().headers[OVERDUE_HEADER]
+
+
+def test_list_is_never_cached(get_warnings):
+    assert get_warnings().headers["Cache-Control"] == "no-store"
 
 
 def test_api_that_never_reached_the_database_does_not_claim_an_empty_list(

@@ -3,24 +3,21 @@ import pytest
 from tests.alerts.replies import (
     BANQIAO,
     DAAN,
-    EARTHQUAKES,
-    LOCAL_EARTHQUAKES,
+    HEAT,
     RAIN,
+    TYPHOON,
     WENSHAN,
+    build_cancellation,
     build_cancellation_reply,
     build_cap_reply,
-    build_earthquake,
-    build_earthquake_reply,
     build_info,
     build_rain_reply,
+    build_typhoon_reply,
+    list_ids,
 )
 from tests.support import parse_time
 
 EPISODE_ID = "heavy_rain-63000-20260924T040000"
-
-
-def list_ids(warnings):
-    return [warning.id for warning in warnings]
 
 
 def test_each_county_has_its_own_episode(ingest_reply):
@@ -123,34 +120,51 @@ class TestAfterAnAdvisory:
         assert list_ids(ingest_reply(RAIN, reply)) == ["heavy_rain-63000-20260927T130000-1"]
 
 
-def test_one_earthquake_is_one_episode_across_counties(ingest_reply):
-    earthquake = build_earthquake("04:00", {"花蓮縣": "4級", "宜蘭縣": "3級", "南投縣": "3級"})
+def test_cancellation_of_one_county_keeps_the_other(ingest_reply):
+    ingest_reply(RAIN, build_rain_reply(DAAN, BANQIAO))
 
-    warnings = ingest_reply(EARTHQUAKES, build_earthquake_reply(earthquake))
+    warnings = ingest_reply(RAIN, build_cap_reply(build_cancellation("63", effective="04:05")))
 
-    assert [(warning.id, warning.area) for warning in warnings] == [
-        ("earthquake-20260924T040000-2", "花蓮縣"),
-        ("earthquake-20260924T040000-1", "宜蘭縣、南投縣"),
-    ]
+    assert [warning.area for warning in warnings] == ["新北市板橋區"]
 
 
-def test_local_earthquakes_that_share_a_number_are_separate_episodes(ingest_reply):
-    earthquakes = [build_earthquake(time, {"花蓮縣": "3級"}) for time in ("04:00", "03:00")]
+def test_cancellation_ends_an_earlier_message_of_the_same_reply(ingest_reply):
+    reply = build_cap_reply(build_info(DAAN), build_cancellation("63", effective="04:05"))
 
-    assert len(ingest_reply(LOCAL_EARTHQUAKES, build_earthquake_reply(*earthquakes))) == 2
-
-
-def test_earthquake_in_both_feeds_is_one_warning(ingest_reply):
-    reply = build_earthquake_reply(build_earthquake("04:00", {"花蓮縣": "4級"}))
-    ingest_reply(LOCAL_EARTHQUAKES, reply)
-
-    assert list_ids(ingest_reply(EARTHQUAKES, reply)) == ["earthquake-20260924T040000-2"]
+    assert ingest_reply(RAIN, reply) == []
 
 
-def test_earthquake_stays_after_aftershocks_displace_its_report(ingest_reply):
-    ingest_reply(EARTHQUAKES, build_earthquake_reply(build_earthquake("03:00", {"花蓮縣": "6弱"})))
-    aftershock = build_earthquake("04:00", {"花蓮縣": "2級"})
+def test_cancellation_keeps_a_simultaneous_message_of_the_same_reply(ingest_reply):
+    reply = build_cap_reply(build_info(DAAN), build_cancellation("63", effective="04:00"))
 
-    warnings = ingest_reply(EARTHQUAKES, build_earthquake_reply(aftershock))
+    assert list_ids(ingest_reply(RAIN, reply)) == [f"{EPISODE_ID}-1"]
 
-    assert list_ids(warnings) == ["earthquake-20260924T030000-5"]
+
+def test_warning_for_tomorrow_issued_minutes_after_expiry_starts_a_new_episode(ingest_reply, clock):
+    ingest_reply(HEAT, build_cap_reply(build_info(expires="17:00")))
+    clock.set("2026-09-24 17:21")
+    info = build_info(effective="17:20", onset="2026-09-25T08:00", expires="2026-09-25T17:00")
+
+    assert list_ids(ingest_reply(HEAT, build_cap_reply(info))) == ["heat-63000-20260924T172000-1"]
+
+
+class TestAfterATyphoonSeaThenLandWarning:
+    @pytest.fixture(autouse=True)
+    def ingest_sea_then_land_warning(self, ingest_reply, clock):
+        ingest_reply(TYPHOON, build_typhoon_reply(sea_areas=["澎湖海面"]))
+        land_reply = build_typhoon_reply(
+            sea_areas=["澎湖海面"], county_codes=["10016000"], effective="05:30", expires="23:30"
+        )
+        for time in ("05:31", "23:00"):
+            clock.set(f"2026-09-24 {time}")
+            ingest_reply(TYPHOON, land_reply)
+
+    def test_sea_warning_that_outlasts_the_land_warning_keeps_its_id(self, ingest_reply):
+        reply = build_typhoon_reply(sea_areas=["澎湖海面"], effective="23:00", expires="23:59")
+
+        assert list_ids(ingest_reply(TYPHOON, reply)) == ["marine-10016-20260924T040000-5"]
+
+    def test_cancellation_without_areas_removes_every_warning(self, ingest_reply):
+        cancellation = build_cancellation(effective="23:00") | {"area": []}
+
+        assert ingest_reply(TYPHOON, build_cap_reply(cancellation)) == []

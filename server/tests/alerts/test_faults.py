@@ -7,16 +7,20 @@ from sqlalchemy import select
 from sunisle.alerts import service
 from sunisle.alerts.models import EpisodeRecord
 from tests.alerts.replies import (
+    BANQIAO,
+    DAAN,
     EARTHQUAKES,
     LOCAL_EARTHQUAKES,
     RAIN,
     RAIN_FALLBACK,
     TYPHOON,
     WAVES,
+    build_cancellation_reply,
     build_cap_reply,
     build_earthquake,
     build_earthquake_reply,
     build_fallback_reply,
+    build_info,
     build_rain_reply,
     build_sea_reply,
     build_typhoon_reply,
@@ -53,6 +57,37 @@ def test_recovery_from_a_provider_failure_repeats_no_warning(ingest_reply, clock
     assert reissue.id == warning.id
 
 
+def test_lagging_replica_does_not_revive_a_cancelled_warning(ingest_reply):
+    ingest_reply(RAIN, build_rain_reply(effective="04:00"))
+    ingest_reply(RAIN, build_cancellation_reply("04:05"))
+
+    assert ingest_reply(RAIN, build_rain_reply(effective="04:00")) == []
+
+
+def test_lagging_replica_does_not_cancel_a_newer_warning(ingest_reply):
+    [warning] = ingest_reply(RAIN, build_rain_reply(effective="04:00"))
+
+    assert ingest_reply(RAIN, build_cancellation_reply("01:00")) == [warning]
+
+
+def test_message_dated_in_the_future_does_not_block_later_ones(ingest_reply):
+    ingest_reply(RAIN, build_cancellation_reply("2027-09-24T04:00"))
+
+    assert len(ingest_reply(RAIN, build_rain_reply(effective="04:05"))) == 1
+
+
+def test_unreadable_message_among_readable_ones_ends_no_warning(ingest_reply):
+    warnings = ingest_reply(RAIN, build_cap_reply(build_info(DAAN), build_info(BANQIAO)))
+
+    assert ingest_reply(RAIN, build_cap_reply(build_info(DAAN), {"effective": "-"})) == warnings
+
+
+def test_unknown_area_is_counted_as_skipped(context, provider):
+    provider.set_reply(RAIN, build_rain_reply(DAAN, "99999"))
+
+    assert ingest(context, RAIN).skipped_count == 1
+
+
 def test_empty_list_is_a_successful_check(context, provider):
     provider.set_reply(RAIN, build_cap_reply())
 
@@ -63,8 +98,7 @@ def test_healthy_feed_does_not_end_the_episode_of_an_unreadable_one(ingest_reply
     [warning] = ingest_reply(TYPHOON, build_typhoon_reply(sea_areas=["澎湖海面"]))
     clock.set("2026-09-24 12:00")
     ingest_reply(WAVES, build_sea_reply({"澎湖浮標": "低於警戒"}))
-    reply = build_typhoon_reply(sea_areas=["澎湖海面"])
-    reply["records"]["info"][0] |= {"effective": "2026-09-24T11:30", "expires": "2026-09-24T15:30"}
+    reply = build_typhoon_reply(sea_areas=["澎湖海面"], effective="11:30", expires="15:30")
 
     assert [reissue.id for reissue in ingest_reply(TYPHOON, reply)] == [warning.id]
 
@@ -98,6 +132,32 @@ def test_fallback_cancellation_removes_the_warning(ingest_reply, provider):
     provider.set_reply(RAIN_FALLBACK, build_fallback_reply(issue_time="04:05"))
 
     assert ingest_reply(RAIN, httpx.Response(404)) == []
+
+
+def test_fallback_with_unreadable_hazards_is_not_a_cancellation(ingest_reply, provider):
+    [warning] = ingest_reply(RAIN, build_rain_reply())
+    reply = build_fallback_reply(issue_time="04:05")
+    reply["records"]["record"][0]["hazardConditions"] = {"renamedHazards": [{"info": {}}]}
+    provider.set_reply(RAIN_FALLBACK, reply)
+
+    assert ingest_reply(RAIN, httpx.Response(404)) == [warning]
+
+
+def test_recovered_feed_does_not_undo_a_newer_fallback_cancellation(ingest_reply, provider):
+    ingest_reply(RAIN, build_rain_reply(effective="04:00"))
+    provider.set_reply(RAIN_FALLBACK, build_fallback_reply(issue_time="04:05"))
+    ingest_reply(RAIN, httpx.Response(404))
+
+    assert ingest_reply(RAIN, build_rain_reply(effective="04:00")) == []
+
+
+def test_recovered_feed_narrows_the_fallback_to_its_townships(ingest_reply, provider):
+    provider.set_reply(RAIN_FALLBACK, build_fallback_reply("臺北市", issue_time="04:00"))
+    [county_warning] = ingest_reply(RAIN, httpx.Response(404))
+
+    [warning] = ingest_reply(RAIN, build_rain_reply(DAAN, effective="04:00"))
+
+    assert (warning.id, warning.area) == (county_warning.id, "臺北市大安區")
 
 
 def test_concurrent_workers_store_one_episode(context, provider, session):

@@ -59,6 +59,10 @@ def test_township_name_ending_in_mountain_district_is_not_a_county():
     assert resolve_area_name("臺北市中山區") == {"63000040"}
 
 
+def test_north_coast_region_includes_shuangxi():
+    assert "雙溪區" in list_names(resolve_area_name("基隆北海岸"))
+
+
 def test_sea_areas_cover_every_coastal_township():
     covered_codes = {code for name in SEA_AREAS for code in resolve_area_name(name)}
 
@@ -82,12 +86,25 @@ def test_heat_level_follows_its_color(label, expected_level):
     assert parse_cap(reply, WarningKind.HEAT)[0].level == expected_level
 
 
+@pytest.mark.parametrize(("color", "expected_level"), [("橙色", 2), ("紅色", 3), ("紫色", 4)])
+def test_rain_level_with_an_unknown_label_follows_its_color(color, expected_level):
+    reply = replies.build_rain_reply(parameter=[{"valueName": "alert_color", "value": color}])
+
+    assert parse_cap(reply)[0].level == expected_level
+
+
+def test_wind_level_without_parameters_follows_the_headline():
+    info = replies.build_info(parameter=[], headline="陸上強風特報(橙色燈號)")
+
+    assert parse_cap(replies.build_cap_reply(info), WarningKind.STRONG_WIND)[0].level == 2
+
+
 @pytest.mark.parametrize("marker", [{"urgency": "Past"}, {"headline": "解除大雨特報"}])
 def test_cancellation_yields_no_bulletin(marker):
     assert parse_cap(replies.build_rain_reply("63", **marker)) == []
 
 
-@pytest.mark.parametrize("expires", [None, ""])
+@pytest.mark.parametrize("expires", [None, "", "-"])
 def test_message_without_an_end_time_gets_a_bounded_expiry(expires):
     reply = replies.build_cap_reply(replies.build_info() | {"expires": expires})
 
@@ -131,6 +148,11 @@ def test_typhoon_sea_warning_is_marine_for_coastal_townships():
     )
 
 
+@pytest.mark.parametrize("name", ["東沙島海域", "東沙島海面"])
+def test_typhoon_warning_for_dongsha_alone_is_readable_and_empty(name):
+    assert parse_cap(replies.build_typhoon_reply(sea_areas=[name]), WarningKind.TYPHOON) == []
+
+
 def test_typhoon_land_warning_replaces_marine_in_its_counties():
     reply = replies.build_typhoon_reply(sea_areas=["巴士海峽東部"], county_codes=["10013000"])
 
@@ -163,7 +185,9 @@ def test_earthquake_without_an_end_time_lasts_eight_hours():
     ("status", "expected_levels"),
     [
         ("低於警戒", []),
+        ("低於注意", []),
         ("None", []),
+        (None, []),
         ("潮位注意", [MarineLevel.SPRING_TIDE]),
         ("長浪警戒", [MarineLevel.SWELL]),
         ("暴潮警戒", [MarineLevel.STORM_SURGE]),
