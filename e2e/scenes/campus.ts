@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import type { Scenario } from '../../dev/scenarios';
 import type { School } from '../../src/domain/school';
-import { getSchool, getSchoolsOfLevel } from '../../src/domain/schoolDirectory';
+import { getSchool, listSchools } from '../../src/domain/schoolDirectory';
 import type { WeatherSnapshot } from '../../src/domain/weather';
 import {
   editResponses,
@@ -161,7 +161,7 @@ const searchScenes: Scene[] = [
   {
     name: 'campus-search-limit',
     async prepare(page) {
-      await openCampus(page, getSchoolsOfLevel('special').slice(0, 20));
+      await openCampus(page, listSchools('special').slice(0, 20));
       await navigate(page, 'SchoolSearch');
       await page.getByRole('button', { name: /^Add / }).first().click();
     },

@@ -16,25 +16,33 @@ import type { Scene } from '../support/scene';
 const ROCKS: SpotDraft = {
   name: '八斗子防波堤',
   type: 'coastal',
-  position: { lat: 25.1425, lon: 121.7905, townshipCode: '10017010' },
+  lat: 25.1425,
+  lon: 121.7905,
+  townshipCode: '10017010',
   speciesIds: ['black_seabream', 'marbled_rockfish', 'greyfish'],
 };
 const PORT: SpotDraft = {
   name: '東港漁港',
   type: 'port',
-  position: { lat: 22.468, lon: 120.442, townshipCode: '10013030' },
+  lat: 22.468,
+  lon: 120.442,
+  townshipCode: '10013030',
   speciesIds: [],
 };
 const INLAND_FARM: SpotDraft = {
   name: '學甲魚塭',
   type: 'land',
-  position: { lat: 23.245, lon: 120.2, townshipCode: '67000130' },
+  lat: 23.245,
+  lon: 120.2,
+  townshipCode: '67000130',
   speciesIds: ['milkfish', 'white_shrimp', 'tilapia'],
 };
 const COASTAL_FARM: SpotDraft = {
   name: '永安石斑池',
   type: 'land',
-  position: { lat: 22.82, lon: 120.21, townshipCode: '64000270' },
+  lat: 22.82,
+  lon: 120.21,
+  townshipCode: '64000270',
   speciesIds: ['giant_grouper', 'orange_spotted_grouper'],
 };
 const SPOTS = [ROCKS, PORT, INLAND_FARM];
@@ -49,7 +57,7 @@ async function openList(
   const spotId = await page.evaluate(async (draftsToSave) => {
     const { notifier, spots } = window.sunisle.stores;
     for (const draft of draftsToSave) {
-      await spots.addSpot(draft);
+      await spots.saveSpot(draft);
     }
     await notifier.requestPermission();
     return spots.all[0]?.id ?? '';

@@ -10,24 +10,29 @@ import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
 /** Fits the label at the largest text size. */
-const ACTION_WIDTH = 112;
+const ACTION_WIDTH = 128;
 const OPEN_OFFSET = -(ACTION_WIDTH + SPACE.sm);
 const DRAG_THRESHOLD = 12;
 /** How far ahead a release's velocity is projected, so that a flick counts. */
 const PROJECTION_SECONDS = 0.1;
 
-interface SwipeToRemoveProps {
+export interface SwipeToRemoveProps {
   /** Names the item, such as "Remove Longan Elementary". */
   label: string;
+  /** The button's text; "Remove" by default. */
+  buttonText?: string;
   onRemove: () => void;
-  /** Ignore presses while `isSwiped`: a drag with a mouse ends in a click. */
-  children: (isSwiped: boolean) => ReactNode;
+  onPress: () => void;
+  /** Gets `onPress` in a form that does nothing during a swipe: a drag with a mouse ends in a click. */
+  children: (onPress: () => void) => ReactNode;
 }
 
 /** A swipe to the left reveals a Remove button. The screen must also offer removal without a gesture. */
 export function SwipeToRemove({
   label,
+  buttonText,
   onRemove,
+  onPress,
   children,
 }: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation();
@@ -76,18 +81,25 @@ export function SwipeToRemove({
         <SpringPressable
           aria-label={label}
           focusable={isOpen}
-          onPress={onRemove}
+          onPress={() => {
+            settle(false);
+            onRemove();
+          }}
           style={[styles.button, { backgroundColor: background }]}
         >
           <Icon name="trash-can-outline" size={24} color={text} />
           <AppText variant="label" color={text}>
-            {t('common.remove')}
+            {buttonText ?? t('common.remove')}
           </AppText>
         </SpringPressable>
       </Animated.View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          {children(isSwiped)}
+          {children(() => {
+            if (!isSwiped) {
+              onPress();
+            }
+          })}
           {isSwiped && (
             <Pressable
               role="button"

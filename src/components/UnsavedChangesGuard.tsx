@@ -3,22 +3,36 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './Dialog';
+
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** Set it after saving or deleting. It is dispatched without the question. */
+  exitAction?: NavigationAction | null;
+}
 
 /** While `hasChanges`, asks before the back button, the back swipe or Android's back leaves the screen. */
 export function UnsavedChangesGuard({
   hasChanges,
-}: {
-  hasChanges: boolean;
-}): ReactElement {
+  exitAction = null,
+}: UnsavedChangesGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges && !exitAction, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  // An effect, because the action must wait for a render in which the guard is off.
+  useEffect(() => {
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
+  }, [exitAction, navigation]);
 
   function discardChanges(): void {
     setBlockedAction(null);

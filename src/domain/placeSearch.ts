@@ -80,17 +80,29 @@ export function searchPlaces({
   ];
 }
 
+/** The places of `entries` within `radiusKm` of `origin`, nearest first. */
+function listNearestPlaces(
+  entries: readonly IndexedPlace[],
+  origin: Coordinates,
+  radiusKm = Infinity,
+): Place[] {
+  return entries
+    .map(({ place }) => ({ place, distanceKm: getDistanceKm(origin, place) }))
+    .filter(({ distanceKm }) => distanceKm <= radiusKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .map(({ place }) => place);
+}
+
 /** The places of `kind`, nearest to `origin` first. */
 export function listPlacesOfKind(
   index: readonly IndexedPlace[],
   kind: PlaceKind,
   origin: Coordinates,
 ): Place[] {
-  return index
-    .filter(({ place }) => place.kind === kind)
-    .map(({ place }) => ({ place, distanceKm: getDistanceKm(origin, place) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm)
-    .map(({ place }) => place);
+  return listNearestPlaces(
+    index.filter(({ place }) => place.kind === kind),
+    origin,
+  );
 }
 
 /** A pin at `position`, named after a place beside it or else its township. Null outside the coverage. */
@@ -103,11 +115,9 @@ export function createPin(
   if (!township) {
     return null;
   }
-  const neighbor = index.find(
-    ({ place }) => getDistanceKm(position, place) <= PIN_NAME_RADIUS_KM,
-  );
+  const [neighbor] = listNearestPlaces(index, position, PIN_NAME_RADIUS_KM);
   return {
-    name: neighbor?.place.name ?? formatTownshipName(township, language),
+    name: neighbor?.name ?? formatTownshipName(township, language),
     kind: 'pin',
     lat: position.lat,
     lon: position.lon,

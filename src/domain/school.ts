@@ -26,9 +26,11 @@ export interface School {
   isLocationApproximate: boolean;
 }
 
-export interface SavedSchool {
-  /** A copy, so that Home and warning matching never load the directory. */
-  school: School;
+export type SchoolDetails = Omit<School, 'id'>;
+
+/** Holds a copy of the details, so that Home and warning matching never load the directory. */
+export interface SavedSchool extends SchoolDetails {
+  schoolId: string;
   alertsOn: boolean;
   addedAt: number;
 }

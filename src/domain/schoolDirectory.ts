@@ -1,3 +1,4 @@
+import { getDistanceKm } from './coordinates';
 import type { School, SchoolLevel } from './school';
 import { getTownship } from './townships';
 
@@ -12,24 +13,71 @@ export type SchoolRow = [
   lon: number | null,
 ];
 
-let cachedSchools: School[] | undefined;
-const cachedSchoolsByLevel: Partial<Record<SchoolLevel, School[]>> = {};
+/** Records of one name that are closer than this are one school. */
+const SAME_SITE_DISTANCE_KM = 0.3;
 
+let cachedSchools: School[] | undefined;
+let cachedDuplicates: Map<School, School[]> | undefined;
+const cachedLists = new Map<SchoolLevel | null, School[]>();
+
+/** Every record. A combined school has one for each of its levels. */
 export function getSchools(): readonly School[] {
   cachedSchools ??= loadRows().map(createSchool);
   return cachedSchools;
 }
 
-/** The same array for each call with a level, which lets the map keep its cluster index. */
-export function getSchoolsOfLevel(level: SchoolLevel): readonly School[] {
-  cachedSchoolsByLevel[level] ??= getSchools().filter(
-    (school) => school.level === level,
-  );
-  return cachedSchoolsByLevel[level];
+/** Whether a list of `level`, or of all levels for null, shows `school`. It shows each school once. */
+export function isSchoolListed(
+  school: School,
+  level: SchoolLevel | null,
+): boolean {
+  if (level && school.level !== level) {
+    return false;
+  }
+  cachedDuplicates ??= findDuplicates(getSchools());
+  return !cachedDuplicates
+    .get(school)
+    ?.some((other) => !level || other.level === level);
+}
+
+/** The same array for each call with a `level`, which lets the map keep its cluster index. */
+export function listSchools(level: SchoolLevel | null): readonly School[] {
+  const schools =
+    cachedLists.get(level) ??
+    getSchools().filter((school) => isSchoolListed(school, level));
+  cachedLists.set(level, schools);
+  return schools;
 }
 
 export function getSchool(id: string): School | null {
   return getSchools().find((school) => school.id === id) ?? null;
+}
+
+/** Maps each repeated record to the earlier ones with its name and site. Records without coordinates come last. */
+function findDuplicates(schools: readonly School[]): Map<School, School[]> {
+  const schoolsByName = new Map<string, School[]>();
+  const duplicatesBySchool = new Map<School, School[]>();
+  [
+    ...schools.filter((school) => !school.isLocationApproximate),
+    ...schools.filter((school) => school.isLocationApproximate),
+  ].forEach((school) => {
+    const key = school.townshipCode + school.name;
+    const sameNameSchools = schoolsByName.get(key);
+    if (!sameNameSchools) {
+      schoolsByName.set(key, [school]);
+      return;
+    }
+    duplicatesBySchool.set(
+      school,
+      sameNameSchools.filter(
+        (other) =>
+          school.isLocationApproximate ||
+          getDistanceKm(school, other) < SAME_SITE_DISTANCE_KM,
+      ),
+    );
+    sameNameSchools.push(school);
+  });
+  return duplicatesBySchool;
 }
 
 function loadRows(): SchoolRow[] {

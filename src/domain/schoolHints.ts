@@ -10,8 +10,10 @@ import { findStepAt, type WeatherSnapshot } from './weather';
 
 export type Clothing = 'warmJacket' | 'lightJacket' | 'shortSleeves';
 
-export interface SchoolHint {
-  occasion: 'now' | 'dropOff' | 'pickUp';
+export type SchoolRunOccasion = 'now' | 'dropOff' | 'pickUp';
+
+export interface SchoolHint<Occasion = SchoolRunOccasion | 'schoolHours'> {
+  occasion: Occasion;
   time: number;
   /** False when the values are the snapshot's current ones. */
   isForecast: boolean;
@@ -26,6 +28,7 @@ export interface SchoolHint {
 /** The hints that decide what to take along until the next pick-up. */
 export interface SchoolAdvice {
   coldest: (SchoolHint & { tempC: number; clothing: Clothing }) | null;
+  /** Null when a missing rain chance leaves the need for an umbrella open. */
   wettest: SchoolHint | null;
 }
 
@@ -45,7 +48,7 @@ export function selectClothing(tempC: number): Clothing {
 export function getSchoolHints(
   snapshot: WeatherSnapshot,
   now: number,
-): SchoolHint[] {
+): SchoolHint<SchoolRunOccasion>[] {
   const isCurrent = now - toEpochMs(snapshot.fetchedAt) <= MAX_CURRENT_AGE_MS;
   return [
     createHint(snapshot, 'now', now, !isCurrent),
@@ -54,26 +57,50 @@ export function getSchoolHints(
   ].sort((first, second) => first.time - second.time);
 }
 
-export function getSchoolAdvice(hints: readonly SchoolHint[]): SchoolAdvice {
-  const pickUpIndex = hints.findIndex((hint) => hint.occasion === 'pickUp');
-  const schoolDayHints = hints.slice(0, pickUpIndex + 1);
-  const [coldest = null] = schoolDayHints
+export function getSchoolAdvice(
+  snapshot: WeatherSnapshot,
+  now: number,
+): SchoolAdvice {
+  const hints = listSchoolDayHints(snapshot, now);
+  const [coldest = null] = hints
     .flatMap(({ tempC, clothing, ...hint }) =>
       tempC === null || clothing === null ? [] : { ...hint, tempC, clothing },
     )
     .sort((first, second) => first.tempC - second.tempC);
-  const [wettest = null] = schoolDayHints
-    .filter((hint) => hint.needsUmbrella !== null)
-    .sort((first, second) => getWetness(second) - getWetness(first));
-  return { coldest, wettest };
+  const [wettest = null] = [...hints].sort(
+    (first, second) => getWetness(second) - getWetness(first),
+  );
+  const isUmbrellaDecided =
+    wettest?.needsUmbrella ||
+    hints.every(({ needsUmbrella }) => needsUmbrella !== null);
+  return { coldest, wettest: isUmbrellaDecided ? wettest : null };
 }
 
-function createHint(
+/** The hints until the next pick-up, then one for each forecast step of that school day. */
+function listSchoolDayHints(
   snapshot: WeatherSnapshot,
-  occasion: SchoolHint['occasion'],
+  now: number,
+): SchoolHint[] {
+  const endTime = getNextTime(rules.pickUpTime, now);
+  const startTime = Math.max(
+    now,
+    parseTaiwanTime(getTaiwanDate(endTime), rules.dropOffTime),
+  );
+  return [
+    ...getSchoolHints(snapshot, now).filter(({ time }) => time <= endTime),
+    ...snapshot.hourly
+      .map(({ time }) => toEpochMs(time))
+      .filter((time) => time > startTime && time < endTime)
+      .map((time) => createHint(snapshot, 'schoolHours', time, true)),
+  ];
+}
+
+function createHint<Occasion extends SchoolHint['occasion']>(
+  snapshot: WeatherSnapshot,
+  occasion: Occasion,
   time: number,
   isForecast: boolean,
-): SchoolHint {
+): SchoolHint<Occasion> {
   const values = isForecast ? findStepAt(snapshot.hourly, time) : snapshot;
   const tempC = values?.tempC ?? null;
   const rainChance = values?.rainChance ?? null;

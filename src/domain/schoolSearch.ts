@@ -1,5 +1,6 @@
 import type { Coordinates } from './coordinates';
 import type { School, SchoolLevel } from './school';
+import { isSchoolListed } from './schoolDirectory';
 import {
   appendValue,
   getSchoolSearchIndex,
@@ -49,7 +50,7 @@ const TAIPEI: Coordinates = { lat: 25.04, lon: 121.54 };
 
 export function searchSchools({
   query,
-  level,
+  level = null,
   origin,
   limit,
 }: SchoolSearchOptions): SchoolSearchResult {
@@ -68,14 +69,11 @@ export function searchSchools({
     const rankers = districtRankers.get(code);
     entries.forEach((entry) => {
       const { school } = entry;
-      if (level && school.level !== level) {
-        return;
-      }
       let rank = rankSchool(entry);
       rankers?.forEach((rankInDistrict) => {
         rank = Math.min(rank, rankInDistrict(entry) + DISTRICT_PENALTY);
       });
-      if (rank === NO_MATCH) {
+      if (rank === NO_MATCH || !isSchoolListed(school, level)) {
         return;
       }
       matchCount++;

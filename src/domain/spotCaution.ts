@@ -23,25 +23,20 @@ export interface ForecastLow {
 /** Derived from the forecast by this app; not one of CWA's warnings. */
 export type SpotCaution =
   | ({ kind: 'roughSea' } & RoughSea)
-  | { kind: 'coldSnap'; low: ForecastLow; species: Species[] };
+  | {
+      kind: 'coldSnap';
+      /** The first temperature below the range of any of `species`. */
+      onset: ForecastLow;
+      low: ForecastLow;
+      species: Species[];
+    };
 
-/** The lowest air temperature still ahead. `daily` would include this morning's low after it has passed. */
-export function findForecastLow(
-  { hourly, periods }: WeatherSnapshot,
+function createForecastLow(
+  time: string,
+  tempC: number,
   now: number,
-): ForecastLow | null {
-  const readings = [
-    ...getStepsFrom(hourly, now),
-    ...periods
-      .filter(({ endTime }) => toEpochMs(endTime) > now)
-      .map(({ startTime, minTempC }) => ({ time: startTime, tempC: minTempC })),
-  ];
-  const tempC = Math.min(...readings.flatMap((entry) => entry.tempC ?? []));
-  const lowest = readings.find((entry) => entry.tempC === tempC);
-  if (!lowest) {
-    return null;
-  }
-  const forecastDayTime = toEpochMs(lowest.time) - DAY_START_HOUR * HOUR_MS;
+): ForecastLow {
+  const forecastDayTime = toEpochMs(time) - DAY_START_HOUR * HOUR_MS;
   const date = getTaiwanDate(forecastDayTime);
   const today = getTaiwanDate(now);
   return date < today
@@ -54,22 +49,59 @@ export function findForecastLow(
       };
 }
 
+/** The air temperatures still ahead, in order. `daily` would include this morning's low after it has passed. */
+function listTemperatures(
+  { hourly, periods }: WeatherSnapshot,
+  now: number,
+): { time: string; tempC: number }[] {
+  return [
+    ...getStepsFrom(hourly, now),
+    ...periods
+      .filter(({ endTime }) => toEpochMs(endTime) > now)
+      .map(({ startTime, minTempC }) => ({ time: startTime, tempC: minTempC })),
+  ].flatMap(({ time, tempC }) => (tempC === null ? [] : { time, tempC }));
+}
+
+export function findForecastLow(
+  snapshot: WeatherSnapshot,
+  now: number,
+): ForecastLow | null {
+  const readings = listTemperatures(snapshot, now);
+  const lowestC = Math.min(...readings.map(({ tempC }) => tempC));
+  const lowest = readings.find(({ tempC }) => tempC === lowestC);
+  return lowest ? createForecastLow(lowest.time, lowestC, now) : null;
+}
+
+function findColdSnap(
+  spot: Spot,
+  snapshot: WeatherSnapshot,
+  now: number,
+): SpotCaution | null {
+  const chosenSpecies = getSpeciesByIds(spot.speciesIds);
+  const firstCold = listTemperatures(snapshot, now).find(({ tempC }) =>
+    chosenSpecies.some(({ tempMinC }) => tempC < tempMinC),
+  );
+  const low = findForecastLow(snapshot, now);
+  if (!firstCold || !low) {
+    return null;
+  }
+  return {
+    kind: 'coldSnap',
+    onset: createForecastLow(firstCold.time, firstCold.tempC, now),
+    low,
+    species: chosenSpecies.filter(({ tempMinC }) => low.tempC < tempMinC),
+  };
+}
+
 /** A cold snap for a land farm, and rough sea for every other type. */
 export function findSpotCaution(
   spot: Spot,
   snapshot: WeatherSnapshot,
   now: number,
 ): SpotCaution | null {
-  if (spot.type !== 'land') {
-    const roughSea = findRoughSea(getStepsFrom(snapshot.marineHourly, now));
-    return roughSea && { kind: 'roughSea', ...roughSea };
+  if (spot.type === 'land') {
+    return findColdSnap(spot, snapshot, now);
   }
-  const low = findForecastLow(snapshot, now);
-  if (!low) {
-    return null;
-  }
-  const species = getSpeciesByIds(spot.speciesIds).filter(
-    ({ tempMinC }) => low.tempC < tempMinC,
-  );
-  return species.length > 0 ? { kind: 'coldSnap', low, species } : null;
+  const roughSea = findRoughSea(getStepsFrom(snapshot.marineHourly, now));
+  return roughSea && { kind: 'roughSea', ...roughSea };
 }

@@ -1,9 +1,11 @@
 import { isSunDown } from './astronomy';
+import { findMaximum } from './extremes';
 import { findRoughSea, getTidesOn, hasSeaData } from './marine';
 import {
   addDays,
   countDaysBetween,
   getTaiwanDate,
+  parseTaiwanTime,
   toEpochMs,
 } from './taiwanTime';
 import type { TripStop } from './trip';
@@ -11,6 +13,7 @@ import { getStopTime, isStopPast } from './tripSchedule';
 import {
   findDay,
   findStepAt,
+  getStepsFrom,
   type Condition,
   type MarineForecast,
   type Tide,
@@ -73,29 +76,31 @@ export function findValuesAt(
   return { ...period, span: { kind: 'period', startTime, endTime } };
 }
 
-/** The marine step at the stop's time, or every step of its date. */
+/**
+ * The marine step at the stop's time, or the remaining steps of its date. A
+ * date on which the forecast ends has none, unless they are rough: a calm
+ * morning says nothing about the afternoon.
+ */
 function listMarineSteps(
   stop: TripStop,
-  snapshot: WeatherSnapshot,
+  { marineHourly }: WeatherSnapshot,
   now: number,
 ): MarineForecast[] {
-  if (stop.time === null) {
-    return snapshot.marineHourly.filter(
-      ({ time }) => getTaiwanDate(time) === stop.date,
-    );
+  if (stop.time !== null) {
+    const step = findStepAt(marineHourly, getForecastTime(stop, now));
+    return step ? [step] : [];
   }
-  const step = findStepAt(snapshot.marineHourly, getForecastTime(stop, now));
-  return step ? [step] : [];
+  const steps = getStepsFrom(marineHourly, now).filter(
+    ({ time }) => getTaiwanDate(time) === stop.date,
+  );
+  const reachesEndOfDay =
+    getStepsFrom(marineHourly, parseTaiwanTime(stop.date, '23:59')).length > 0;
+  return reachesEndOfDay || findRoughSea(steps) ? steps : [];
 }
 
 /** A snapshot starts at the current hour, so a stop in progress gets that. */
 function getForecastTime(stop: TripStop, now: number): number {
   return Math.max(getStopTime(stop), now);
-}
-
-function findMaximum(values: (number | null)[]): number | null {
-  const numbers = values.filter((value) => value !== null);
-  return numbers.length > 0 ? Math.max(...numbers) : null;
 }
 
 function findStopWeather(

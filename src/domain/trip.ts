@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createNameSchema } from './nameSchema';
 import { countDaysBetween } from './taiwanTime';
 
 export const TRIP_LIMITS = {
@@ -47,24 +48,9 @@ export function isWithinTrip(date: string, dates: TripDates): boolean {
   return date >= dates.startDate && date <= dates.endDate;
 }
 
-function createNameSchema(
-  maxLength: number,
-  requiredCode: TripErrorCode,
-  tooLongCode: TripErrorCode,
-): z.ZodString {
-  return (
-    z
-      .string()
-      .trim()
-      .min(1, requiredCode)
-      // Code points, so that an emoji or a rare Chinese character counts once.
-      .refine((name) => [...name].length <= maxLength, tooLongCode)
-  );
-}
-
 const stopSchema = z.object({
   id: z.string(),
-  name: createNameSchema(
+  name: createNameSchema<TripErrorCode>(
     TRIP_LIMITS.maxStopNameLength,
     'stopNameRequired',
     'stopNameTooLong',
@@ -78,10 +64,10 @@ const stopSchema = z.object({
   activity: z.enum(ACTIVITIES),
 });
 
-/** Every rule of a trip, for the editor and for storage. */
+/** Every rule of a trip, for the editor and the store. */
 export const tripDraftSchema = z
   .object({
-    title: createNameSchema(
+    title: createNameSchema<TripErrorCode>(
       TRIP_LIMITS.maxTitleLength,
       'titleRequired',
       'titleTooLong',

@@ -2,6 +2,7 @@ import {
   COASTAL_CATEGORIES,
   type ForecastPointCategory,
 } from './forecastPoint';
+import { truncateName } from './nameSchema';
 import type { Place, PlaceKind } from './placeIndex';
 import { addDays, getTaiwanDate } from './taiwanTime';
 import {
@@ -55,7 +56,7 @@ export function getStopPlace({
   townshipCode,
 }: Place): Pick<TripStop, 'name' | 'lat' | 'lon' | 'townshipCode'> {
   return {
-    name: name.slice(0, TRIP_LIMITS.maxStopNameLength),
+    name: truncateName(name, TRIP_LIMITS.maxStopNameLength),
     lat,
     lon,
     townshipCode,

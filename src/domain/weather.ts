@@ -35,6 +35,17 @@ export function isForecastStale(
   );
 }
 
+/** True when either the observations or the land forecast are too old. */
+export function isWeatherOutdated(
+  snapshot: WeatherSnapshot,
+  now: number,
+): boolean {
+  return (
+    isSnapshotStale(snapshot, now) ||
+    isForecastStale(snapshot.dataSources.forecast, now)
+  );
+}
+
 /** Forecast `steps` from the one that contains `time`. A step lasts until the next, 3 hours at most. */
 export function getStepsFrom<Step extends { time: string }>(
   steps: readonly Step[],
@@ -63,12 +74,41 @@ export function getUpcomingDays(
   now: number,
 ): DailyForecast[] {
   const today = getTaiwanDate(now);
-  return snapshot.daily.filter((day) => day.date >= today);
+  return listDays(snapshot).filter((day) => day.date >= today);
 }
 
 export function findDay(
   snapshot: WeatherSnapshot,
   date: string,
 ): DailyForecast | null {
-  return snapshot.daily.find((day) => day.date === date) ?? null;
+  return listDays(snapshot).find((day) => day.date === date) ?? null;
+}
+
+/** An observation beyond its day's forecast counts, so a day is never milder than its "now". */
+function listDays(snapshot: WeatherSnapshot): DailyForecast[] {
+  const { tempC, feelsLikeC, uv, aqi } = snapshot;
+  const observedDate = getTaiwanDate(snapshot.fetchedAt);
+  return snapshot.daily.map((day) =>
+    day.date === observedDate
+      ? {
+          ...day,
+          minTempC: selectExtreme(Math.min, day.minTempC, tempC),
+          maxTempC: selectExtreme(Math.max, day.maxTempC, tempC),
+          maxFeelsLikeC: selectExtreme(Math.max, day.maxFeelsLikeC, feelsLikeC),
+          uv: selectExtreme(Math.max, day.uv, uv),
+          aqi: selectExtreme(Math.max, day.aqi, aqi),
+        }
+      : day,
+  );
+}
+
+/** Null without `forecastValue`: one observation is not a day's extreme. */
+function selectExtreme(
+  select: (first: number, second: number) => number,
+  forecastValue: number | null,
+  observedValue: number | null,
+): number | null {
+  return forecastValue === null || observedValue === null
+    ? forecastValue
+    : select(forecastValue, observedValue);
 }

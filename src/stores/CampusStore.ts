@@ -7,16 +7,19 @@ import {
 } from '../domain/school';
 import type { WatchedPlace } from '../domain/watchedPlace';
 import { SAVED_SCHOOL_FORMAT } from '../storage/formats/savedSchool';
+import { LimitedCollection } from './LimitedCollection';
 import type { RootStore } from './RootStore';
-import { StoredCollection } from './StoredCollection';
 
 export class CampusStore {
-  private readonly collection: StoredCollection<SavedSchool>;
-  /** Keeps a check and its write together when taps follow each other quickly. */
-  private readonly mutex = new Mutex();
+  private readonly collection: LimitedCollection<SavedSchool>;
+  /** Keeps the alert switch from restoring a school that is being removed. */
+  private readonly removalMutex = new Mutex();
 
   constructor(private readonly root: RootStore) {
-    this.collection = new StoredCollection(root, SAVED_SCHOOL_FORMAT);
+    this.collection = new LimitedCollection(root, SAVED_SCHOOL_FORMAT, {
+      maxCount: MAX_SAVED_SCHOOL_COUNT,
+      messageKey: 'campus.limit',
+    });
   }
 
   /** In the order in which they were added. */
@@ -30,7 +33,7 @@ export class CampusStore {
     const { language } = this.root.settings.current;
     return this.savedSchools
       .filter(({ alertsOn }) => alertsOn)
-      .map(({ school }) => ({
+      .map((school) => ({
         source: 'school',
         name: getSchoolName(school, language),
         townshipCode: school.townshipCode,
@@ -46,31 +49,27 @@ export class CampusStore {
   }
 
   /** Shows the limit message and resolves to false when the list is full. */
-  addSchool(school: School): Promise<boolean> {
-    return this.mutex.runExclusive(() => {
-      if (this.getSavedSchool(school.id)) {
-        return true;
-      }
-      if (this.collection.size >= MAX_SAVED_SCHOOL_COUNT) {
-        this.root.toasts.showError(
-          this.root.i18n.t('campus.limit', { limit: MAX_SAVED_SCHOOL_COUNT }),
-        );
-        return false;
-      }
-      return this.collection.save(school.id, {
-        school,
-        alertsOn: true,
-        addedAt: this.root.clock.getTime(),
-      });
-    });
+  addSchool({ id, ...details }: School): Promise<boolean> {
+    return this.collection.update(
+      id,
+      (savedSchool) =>
+        savedSchool ?? {
+          ...details,
+          schoolId: id,
+          alertsOn: true,
+          addedAt: this.root.clock.getTime(),
+        },
+    );
   }
 
   removeSchool(schoolId: string): Promise<boolean> {
-    return this.mutex.runExclusive(() => this.collection.remove(schoolId));
+    return this.removalMutex.runExclusive(() =>
+      this.collection.remove(schoolId),
+    );
   }
 
   setAlertsOn(schoolId: string, alertsOn: boolean): Promise<boolean> {
-    return this.mutex.runExclusive(() => {
+    return this.removalMutex.runExclusive(() => {
       const savedSchool = this.getSavedSchool(schoolId);
       return savedSchool
         ? this.collection.save(schoolId, { ...savedSchool, alertsOn })

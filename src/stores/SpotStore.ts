@@ -1,18 +1,23 @@
-import { Mutex } from 'async-mutex';
 import { nanoid } from 'nanoid/non-secure';
-import { MAX_SPOT_COUNT, type Spot, type SpotDraft } from '../domain/spot';
+import {
+  MAX_SPOT_COUNT,
+  spotDraftSchema,
+  type Spot,
+  type SpotDraft,
+} from '../domain/spot';
 import type { WatchedPlace } from '../domain/watchedPlace';
 import { SPOT_FORMAT } from '../storage/formats/spot';
+import { LimitedCollection } from './LimitedCollection';
 import type { RootStore } from './RootStore';
-import { StoredCollection } from './StoredCollection';
 
 export class SpotStore {
-  private readonly collection: StoredCollection<Spot>;
-  /** Keeps the limit check and its write together. */
-  private readonly addMutex = new Mutex();
+  private readonly collection: LimitedCollection<Spot>;
 
   constructor(private readonly root: RootStore) {
-    this.collection = new StoredCollection(root, SPOT_FORMAT);
+    this.collection = new LimitedCollection(root, SPOT_FORMAT, {
+      maxCount: MAX_SPOT_COUNT,
+      messageKey: 'fisheries.limit',
+    });
   }
 
   /** In the order in which they were added. */
@@ -23,10 +28,10 @@ export class SpotStore {
   }
 
   get watchedPlaces(): WatchedPlace[] {
-    return this.all.map(({ name, position }) => ({
+    return this.all.map(({ name, townshipCode }) => ({
       source: 'spot',
       name,
-      townshipCode: position.townshipCode,
+      townshipCode,
     }));
   }
 
@@ -38,31 +43,18 @@ export class SpotStore {
     return this.collection.get(spotId);
   }
 
-  /** Shows the limit message and returns false when the list is full. */
   checkCapacity(): boolean {
-    const hasCapacity = this.collection.size < MAX_SPOT_COUNT;
-    if (!hasCapacity) {
-      this.root.toasts.showError(
-        this.root.i18n.t('fisheries.limit', { limit: MAX_SPOT_COUNT }),
-      );
-    }
-    return hasCapacity;
+    return this.collection.checkCapacity();
   }
 
-  /** Resolves to the new id, or to null after a toast has said why nothing was saved. */
-  addSpot(draft: SpotDraft): Promise<string | null> {
-    return this.addMutex.runExclusive(async () => {
-      if (!this.checkCapacity()) {
-        return null;
-      }
-      const id = nanoid();
-      const spot = { ...draft, id, createdAt: this.root.clock.getTime() };
-      return (await this.collection.save(id, spot)) ? id : null;
-    });
-  }
-
-  updateSpot(spot: Spot, draft: SpotDraft): Promise<boolean> {
-    return this.collection.save(spot.id, { ...spot, ...draft });
+  /** Adds a spot, or replaces the one with `spotId`. Resolves to its id, or to null after showing why it was not saved. */
+  async saveSpot(draft: SpotDraft, spotId = nanoid()): Promise<string | null> {
+    const isSaved = await this.collection.update(spotId, (savedSpot) => ({
+      ...spotDraftSchema.parse(draft),
+      id: spotId,
+      createdAt: savedSpot?.createdAt ?? this.root.clock.getTime(),
+    }));
+    return isSaved ? spotId : null;
   }
 
   deleteSpot(spotId: string): Promise<boolean> {

@@ -1,21 +1,26 @@
-import { Mutex } from 'async-mutex';
 import { nanoid } from 'nanoid/non-secure';
 import { getCellKey } from '../domain/coordinates';
 import { getTaiwanDate } from '../domain/taiwanTime';
-import { TRIP_LIMITS, type Trip, type TripDraft } from '../domain/trip';
+import {
+  TRIP_LIMITS,
+  tripDraftSchema,
+  type Trip,
+  type TripDraft,
+} from '../domain/trip';
 import { isStopPast, sortStops, sortTrips } from '../domain/tripSchedule';
 import type { WatchedPlace } from '../domain/watchedPlace';
 import { TRIP_FORMAT } from '../storage/formats/trip';
+import { LimitedCollection } from './LimitedCollection';
 import type { RootStore } from './RootStore';
-import { StoredCollection } from './StoredCollection';
 
 export class TripStore {
-  private readonly collection: StoredCollection<Trip>;
-  /** Keeps the limit check and its write together. */
-  private readonly mutex = new Mutex();
+  private readonly collection: LimitedCollection<Trip>;
 
   constructor(private readonly root: RootStore) {
-    this.collection = new StoredCollection(root, TRIP_FORMAT);
+    this.collection = new LimitedCollection(root, TRIP_FORMAT, {
+      maxCount: TRIP_LIMITS.maxTripCount,
+      messageKey: 'trips.limit',
+    });
   }
 
   /** In the order of `sortTrips`. */
@@ -44,35 +49,22 @@ export class TripStore {
     return this.collection.get(tripId);
   }
 
-  /** Shows the limit message and returns false when no trip can be added. */
-  checkTripLimit(): boolean {
-    const limit = TRIP_LIMITS.maxTripCount;
-    if (this.collection.size < limit) {
-      return true;
-    }
-    this.root.toasts.showError(this.root.i18n.t('trips.limit', { limit }));
-    return false;
+  checkCapacity(): boolean {
+    return this.collection.checkCapacity();
   }
 
   /** Adds a trip, or replaces the one with `tripId`. Resolves to its id, or to null after showing why it was not saved. */
-  saveTrip(draft: TripDraft, tripId = nanoid()): Promise<string | null> {
-    return this.mutex.runExclusive(async () => {
-      const savedTrip = this.getTrip(tripId);
-      if (!savedTrip && !this.checkTripLimit()) {
-        return null;
-      }
-      const isSaved = await this.collection.save(tripId, {
-        ...draft,
-        id: tripId,
-        createdAt: savedTrip?.createdAt ?? this.root.clock.getTime(),
-        stops: sortStops(draft.stops),
-      });
-      return isSaved ? tripId : null;
-    });
+  async saveTrip(draft: TripDraft, tripId = nanoid()): Promise<string | null> {
+    const isSaved = await this.collection.update(tripId, (savedTrip) => ({
+      ...tripDraftSchema.parse({ ...draft, stops: sortStops(draft.stops) }),
+      id: tripId,
+      createdAt: savedTrip?.createdAt ?? this.root.clock.getTime(),
+    }));
+    return isSaved ? tripId : null;
   }
 
   deleteTrip(tripId: string): Promise<boolean> {
-    return this.mutex.runExclusive(() => this.collection.remove(tripId));
+    return this.collection.remove(tripId);
   }
 
   /** Loads the weather of every stop that is still ahead, on screen or not. */

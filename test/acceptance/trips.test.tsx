@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../support/interactions';
 import { createFakeServices } from '../support/fakeServices';
 import { createDays, createSnapshot } from '../support/snapshots';
 import {
@@ -6,7 +7,6 @@ import {
   enterText,
   openEditor,
   openTrips,
-  press,
 } from '../support/tripActions';
 import {
   createDraft,
@@ -30,9 +30,9 @@ it('acceptance check 2: Invalid trip dates', async () => {
   const { services } = await openEditor();
   await enterText('Trip name', 'Reversed');
 
-  await press('End, Thu 15 Jul');
-  await press('Mon 12 July');
-  await press('Save trip');
+  await pressControl('End, Thu 15 Jul');
+  await pressControl('Mon 12 July');
+  await pressControl('Save trip');
 
   expect(
     screen.getByText("The end date can't be before the start date."),
@@ -54,7 +54,7 @@ it('acceptance check 3: Trip with forecast', async () => {
   await enterText('Trip name', 'Summit day');
   await addStop('玉山', /^Yushan, Mountain/);
 
-  await press('Save trip');
+  await pressControl('Save trip');
 
   expect(await screen.findByText('4–12°')).toBeVisible();
   expect(screen.getByLabelText('Rain 70%')).toBeVisible();
@@ -64,8 +64,8 @@ it('acceptance check 4: Trip deletion', async () => {
   const { services } = await openEditor(createDraft({ stops: createStops(3) }));
   expect(readStorage(services)).toContain('Stop 3');
 
-  await press('Delete trip');
-  await press('Delete');
+  await pressControl('Delete trip');
+  await pressControl('Delete');
 
   expect(await screen.findByText('No trips yet')).toBeVisible();
   expect(readStorage(services)).not.toMatch(/Summer trip|Stop \d/);
@@ -77,7 +77,7 @@ it('acceptance check 11: Share card', async () => {
     createStop({ id: 'market', name: 'Night market', time: '20:00' }),
   ]);
 
-  await press('Share trip');
+  await pressControl('Share trip');
 
   await waitFor(() =>
     expect(services.share.openSheet).toHaveBeenCalledTimes(1),

@@ -122,6 +122,18 @@ describe('createPin', () => {
     );
   });
 
+  it('takes the name of the nearer of two points', () => {
+    const points = [
+      { name: '玉山', category: 'mountain', lat: 23.47, lon: 120.957 },
+      { name: '玉山東峰', category: 'mountain', lat: 23.47, lon: 120.961 },
+    ];
+    const peaks = createPlaceIndex({ points, stations: [], language: 'zh-TW' });
+
+    expect(createPin(peaks, { lat: 23.47, lon: 120.9605 }, 'zh-TW').name).toBe(
+      '玉山東峰',
+    );
+  });
+
   it('is otherwise named after its township', () => {
     expect(createPin(index, { lat: 23.577, lon: 120.962 }, 'zh-TW').name).toBe(
       '信義鄉',

@@ -73,9 +73,10 @@ describe('getSchoolAdvice', () => {
   it('dresses for the coldest time of the school day', () => {
     const snapshot = createSnapshotWithHour(TODAY_PICK_UP, { tempC: 17 });
 
-    expect(
-      getSchoolAdvice(getSchoolHints(snapshot, NOW)).coldest,
-    ).toMatchObject({ occasion: 'pickUp', clothing: 'lightJacket' });
+    expect(getSchoolAdvice(snapshot, NOW).coldest).toMatchObject({
+      occasion: 'pickUp',
+      clothing: 'lightJacket',
+    });
   });
 
   it('leaves tomorrow’s rain out of today’s advice', () => {
@@ -83,7 +84,7 @@ describe('getSchoolAdvice', () => {
       rainChance: 90,
     });
 
-    const { wettest } = getSchoolAdvice(getSchoolHints(snapshot, NOW));
+    const { wettest } = getSchoolAdvice(snapshot, NOW);
 
     expect(wettest.needsUmbrella).toBe(false);
   });
@@ -94,7 +95,7 @@ describe('getSchoolAdvice', () => {
     });
     const now = Date.parse('2027-07-14T20:00:00+08:00');
 
-    const { wettest } = getSchoolAdvice(getSchoolHints(snapshot, now));
+    const { wettest } = getSchoolAdvice(snapshot, now);
 
     expect(wettest).toMatchObject({ occasion: 'dropOff', rainChance: 90 });
   });
@@ -102,7 +103,7 @@ describe('getSchoolAdvice', () => {
   it('has no advice once the cached forecast has run out', () => {
     const now = Date.parse('2027-07-25T09:00:00+08:00');
 
-    expect(getSchoolAdvice(getSchoolHints(createSnapshot(), now))).toEqual({
+    expect(getSchoolAdvice(createSnapshot(), now)).toEqual({
       coldest: null,
       wettest: null,
     });

@@ -10,7 +10,7 @@ it('trims the name, full-width spaces included', () => {
 it.each([
   ['nameRequired', { name: '  ' }],
   ['nameTooLong', { name: '港'.repeat(41) }],
-  ['positionRequired', { position: undefined }],
+  ['positionRequired', { townshipCode: undefined }],
   ['tooManySpecies', { speciesIds: ['a', 'b', 'c', 'd', 'e', 'f'] }],
 ])('reports %s', (expectedCode, values) => {
   const { error } = spotDraftSchema.safeParse(createSpotDraft(values));

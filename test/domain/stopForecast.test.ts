@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { getStopForecast, getStopSea } from '../../src/domain/stopForecast';
 import { addDays } from '../../src/domain/taiwanTime';
 import { NOW, createDays, createSnapshot } from '../support/snapshots';
+import { createMarineSteps } from '../support/spots';
 import { createStop } from '../support/trips';
 
 const SNAPSHOT = createSnapshot();
@@ -83,7 +84,7 @@ describe('getStopForecast', () => {
   it('uses the sea wind where the land wind is missing', () => {
     const snapshot = createSnapshot({
       daily: createDays({ windKph: null }),
-      marineHourly: [createMarineStep('2027-07-15T09:00', { windKph: 45 })],
+      marineHourly: createMarineSteps({ 8: { windKph: 45 } }),
     });
 
     expect(getForecast({}, snapshot).windKph).toBe(45);
@@ -161,6 +162,29 @@ describe('getStopSea', () => {
     expect(
       getStopSea(createStop({ activity: 'water', time }), coast, NOW).waveM,
     ).toBe(expected);
+  });
+
+  it('gives no highest wave for a day on which a calm forecast ends', () => {
+    const snapshot = createSnapshot({ marineHourly: createMarineSteps() });
+    const stop = createStop({ activity: 'water', date: '2027-07-17' });
+
+    expect(getStopSea(stop, snapshot, NOW).waveM).toBeNull();
+  });
+
+  it('reports rough sea on a day on which the forecast ends', () => {
+    const stop = createStop({ activity: 'water', date: '2027-07-16' });
+
+    expect(getStopSea(stop, coast, NOW).isRough).toBe(true);
+  });
+
+  it("leaves out today's rough sea once it has passed", () => {
+    const snapshot = createSnapshot({
+      marineHourly: createMarineSteps({ 0: { waveM: 3 } }),
+    });
+    const stop = createStop({ activity: 'water', date: '2027-07-14' });
+    const now = Date.parse('2027-07-14T14:00:00+08:00');
+
+    expect(getStopSea(stop, snapshot, now).isRough).toBe(false);
   });
 
   it('has no waves beyond the marine forecast', () => {

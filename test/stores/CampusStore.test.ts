@@ -10,8 +10,14 @@ describe('CampusStore', () => {
 
     const { campus } = await loadStores(services);
 
-    expect(campus.savedSchools).toEqual([
-      { school: LONGAN_SCHOOL, alertsOn: true, addedAt: NOW },
+    expect(campus.savedSchools).toMatchObject([
+      {
+        schoolId: 'elementary-333601',
+        name: '龍安國小',
+        townshipCode: '63000030',
+        alertsOn: true,
+        addedAt: NOW,
+      },
     ]);
   });
 

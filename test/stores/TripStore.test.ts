@@ -53,6 +53,19 @@ describe('TripStore', () => {
     ).toBeNull();
   });
 
+  it("loads a stored trip that breaks an editor's rule", async () => {
+    const services = createFakeServices();
+    const value = { ...createDraft({ title: '' }), id: 'old', createdAt: 0 };
+    services.storage.items.set(
+      'sunisle/records/trips/old',
+      JSON.stringify({ version: 1, value }),
+    );
+
+    const { trips } = await loadStores(services);
+
+    expect(trips.all).toEqual([value]);
+  });
+
   it('loads the other trips when one record is corrupt', async () => {
     const services = createFakeServices();
     await (await loadStores(services)).trips.saveTrip(createDraft());

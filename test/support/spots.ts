@@ -12,7 +12,9 @@ export function createSpotDraft(values = {}) {
   return {
     name: 'Badouzi',
     type: 'coastal',
-    position: { lat: 25.1425, lon: 121.7905, townshipCode: ZHONGZHENG_CODE },
+    lat: 25.1425,
+    lon: 121.7905,
+    townshipCode: ZHONGZHENG_CODE,
     speciesIds: [],
     ...values,
   };
@@ -77,7 +79,7 @@ export async function loadStoresWithSpots(
   services.api.respond('/forecast-points', FORECAST_POINTS);
   const stores = await loadOnboardedStores(services);
   for (const draft of drafts) {
-    await stores.spots.addSpot(draft);
+    await stores.spots.saveSpot(draft);
   }
   return { services, stores, spotId: stores.spots.all[0]?.id };
 }

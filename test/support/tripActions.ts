@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from './interactions';
 import { createFakeServices } from './fakeServices';
 import { FORECAST_POINTS } from './places';
 import { flushUpdates, loadOnboardedStores, renderApp } from './renderApp';
-
-export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await flushUpdates();
-}
 
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -19,9 +15,9 @@ export async function searchPlace(query) {
 }
 
 export async function addStop(query, resultName) {
-  await press('Add a stop');
+  await pressControl('Add a stop');
   await searchPlace(query);
-  await press(resultName);
+  await pressControl(resultName);
 }
 
 /** Opens Trips with `drafts` saved. */
@@ -39,10 +35,10 @@ export async function openTrips(drafts = [], services = createFakeServices()) {
 export async function openEditor(draft?, services?) {
   const context = await openTrips(draft ? [draft] : [], services);
   if (draft) {
-    await press(new RegExp(`^${draft.title}`));
-    await press('Edit trip');
+    await pressControl(new RegExp(`^${draft.title}`));
+    await pressControl('Edit trip');
   } else {
-    await press('Add a trip');
+    await pressControl('Add a trip');
   }
   return context;
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
@@ -8,9 +8,7 @@ import { Card } from '../Card';
 import { ChartDrawing, DASH_PATTERN } from './ChartDrawing';
 import { ChartReadout } from './ChartReadout';
 import { layOutChart, type ChartData } from './layout';
-
-/** The screen's margins and the card's padding. */
-const HORIZONTAL_INSET = 4 * SPACE.lg;
+import { useChartWidth } from './useChartWidth';
 
 interface TimeChartProps extends ChartData {
   title: string;
@@ -30,14 +28,12 @@ export function TimeChart({
   ...data
 }: TimeChartProps): ReactElement {
   const { colors, textScale } = useTheme();
-  // The estimate is exact on a phone, so the first frame has its final size.
-  const estimatedWidth = useWindowDimensions().width - HORIZONTAL_INSET;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const layout = layOutChart(data, measuredWidth || estimatedWidth, textScale);
+  const { width, onLayout } = useChartWidth();
+  const layout = layOutChart(data, width, textScale);
   return (
     <Card>
       <View style={styles.header}>
-        <AppText variant="cardTitle" role="heading" style={styles.title}>
+        <AppText variant="cardTitle" role="heading" style={styles.text}>
           {title}
         </AppText>
         <View aria-hidden style={styles.legend}>
@@ -61,12 +57,7 @@ export function TimeChart({
           />
         </View>
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-      >
+      <View accessible role="img" aria-label={summary} onLayout={onLayout}>
         <ChartReadout
           positions={layout.line}
           initialIndex={initialIndex}
@@ -77,6 +68,23 @@ export function TimeChart({
           <ChartDrawing layout={layout} />
         </ChartReadout>
       </View>
+    </Card>
+  );
+}
+
+/** Takes the place of a `TimeChart` that has nothing to draw. */
+export function EmptyChart({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}): ReactElement {
+  return (
+    <Card title={title}>
+      <AppText variant="detail" isMuted>
+        {message}
+      </AppText>
     </Card>
   );
 }
@@ -93,7 +101,7 @@ function LegendEntry({
       <Svg width={16} height={12}>
         <Path d="M1 6H15" strokeLinecap="round" {...swatch} />
       </Svg>
-      <AppText variant="caption" isMuted>
+      <AppText variant="caption" isMuted style={styles.text}>
         {label}
       </AppText>
     </View>
@@ -108,12 +116,17 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   legend: {
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACE.sm,
   },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  legendEntry: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
 });

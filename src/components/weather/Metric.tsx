@@ -52,7 +52,8 @@ export function Metric({
 }
 
 export function MetricRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+  const gap = SPACE.sm * useTheme().textScale;
+  return <View style={[styles.row, { gap }]}>{children}</View>;
 }
 
 export function LevelLight({ color }: { color: LevelColor }): ReactElement {
@@ -130,7 +131,7 @@ export function AqiMetric({ aqi }: { aqi: number | null }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   metric: { flexGrow: 1, alignItems: 'center', maxWidth: '100%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   light: { width: 13, height: 13, borderRadius: RADIUS.pill },

@@ -26,7 +26,7 @@ export const campus = {
     special: 'Special education',
   },
   search: {
-    label: 'School name or district',
+    label: 'Find a school',
     map: 'Map of schools',
     nearYou: 'Near you',
     nearPlace: 'Near {{place}}',
@@ -71,6 +71,8 @@ export const campus = {
       now: 'now',
       dropOff: 'at drop-off',
       pickUp: 'at pick-up',
+      schoolHours: 'during school hours',
+      schoolHoursTomorrow: 'during school hours tomorrow',
       dropOffTomorrow: 'at drop-off tomorrow',
       pickUpTomorrow: 'at pick-up tomorrow',
     },

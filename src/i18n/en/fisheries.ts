@@ -29,6 +29,7 @@ export const fisheries = {
   },
   metrics: {
     waves: 'Waves',
+    forecastWaves: 'Waves (est.)',
     wavesOf: 'Waves {{height}}',
     seaWind: 'Sea wind',
     seaTemperature: 'Sea temp.',
@@ -63,6 +64,8 @@ export const fisheries = {
     coldSnap: {
       short: 'Cold forecast',
       summary: 'Air forecast to fall to {{temperature}} {{when}}',
+      summaryWithOnset:
+        'Cold forecast {{onset}}, falling to {{temperature}} {{when}}',
       advice:
         'That is below the indicative range for {{names}}. Check the water, put up windbreaks and feed less.',
     },
@@ -70,11 +73,11 @@ export const fisheries = {
   },
   chart: {
     title: 'Next 72 hours',
-    air: 'Air',
+    windPeak: 'Wind up to {{wind}}',
     marineSummary:
-      'Waves and wind for the next 72 hours. Highest waves: {{readout}}.',
+      'Waves and wind for the next 72 hours. Highest waves: {{readout}}. {{windPeak}}.',
     airSummary:
-      'Air temperature and rain chance for the next 72 hours. Coldest: {{readout}}.',
+      'Air temperature and rain chance for the next 72 hours. Coldest: {{temperature}}, {{time}}.',
     expired: 'No current forecast. Refresh when you are online.',
     noSeaData: 'No sea data: there is no wave forecast for this spot.',
   },

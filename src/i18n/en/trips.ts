@@ -30,8 +30,8 @@ export const trips = {
   tile: { empty: 'Weather for every stop', noUpcoming: 'Plan your next trip' },
   delete: {
     action: 'Delete trip',
-    actionNamed: 'Delete {{title}}',
-    title: 'Delete “{{title}}”?',
+    actionNamed: 'Delete {{name}}',
+    title: 'Delete “{{name}}”?',
     message:
       "The trip and all its stops will be deleted. This can't be undone.",
     done: 'Trip deleted',

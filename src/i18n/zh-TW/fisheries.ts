@@ -31,8 +31,9 @@ export const fisheries: typeof english = {
   },
   metrics: {
     waves: '浪高',
+    forecastWaves: '預報浪高',
     wavesOf: '浪高 {{height}}',
-    seaWind: '海上風',
+    seaWind: '海上風速',
     seaTemperature: '海溫',
     nextTide: '潮汐',
     forecastLow: '{{when}}最低',
@@ -46,8 +47,8 @@ export const fisheries: typeof english = {
   cautions: {
     roughSea: {
       short: '預報浪大',
-      now: '預報目前浪大，最高 {{height}}',
-      later: '預報{{time}} 起浪大，最高 {{height}}',
+      now: '預報顯示目前浪大，最高可達 {{height}}',
+      later: '預報{{time}} 起浪大，最高可達 {{height}}',
       swellAdvice: '長浪可能突然捲上岸，請遠離礁岩與防波堤。',
       advice: '請遠離礁岩與防波堤。',
       farmAdvice: '請提早檢查錨纜與網具。',
@@ -55,15 +56,18 @@ export const fisheries: typeof english = {
     coldSnap: {
       short: '預報有低溫',
       summary: '預報{{when}}氣溫降到 {{temperature}}',
+      summaryWithOnset: '預報{{onset}}起偏冷，{{when}}氣溫降到 {{temperature}}',
       advice: '低於{{names}}的參考適溫。請留意水溫、搭設防風棚並減少投餌。',
     },
     origin: '依預報推算，並非官方警特報。',
   },
   chart: {
     title: '未來 72 小時',
-    air: '氣溫',
-    marineSummary: '未來 72 小時的浪高與風速。浪最高：{{readout}}。',
-    airSummary: '未來 72 小時的氣溫與降雨機率。最冷：{{readout}}。',
+    windPeak: '風速最高 {{wind}}',
+    marineSummary:
+      '未來 72 小時的浪高與風速。浪最高：{{readout}}。{{windPeak}}。',
+    airSummary:
+      '未來 72 小時的氣溫與降雨機率。最冷：{{time}}，{{temperature}}。',
     expired: '沒有最新的預報，請連線後重新整理。',
     noSeaData: '無海象資料：這個漁點沒有波浪預報。',
   },

@@ -31,8 +31,8 @@ export const trips: typeof english = {
   tile: { empty: '每一站的天氣', noUpcoming: '安排下一趟旅程' },
   delete: {
     action: '刪除行程',
-    actionNamed: '刪除{{title}}',
-    title: '要刪除「{{title}}」嗎？',
+    actionNamed: '刪除{{name}}',
+    title: '要刪除「{{name}}」嗎？',
     message: '行程與所有地點都會刪除，無法復原。',
     done: '已刪除行程',
   },

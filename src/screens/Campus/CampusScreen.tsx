@@ -6,7 +6,7 @@ import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { NotificationPermissionNote } from '../../components/NotificationPermissionNote';
+import { NotificationPermissionCard } from '../../components/NotificationPermissionCard';
 import { ListScreen } from '../../components/Screen';
 import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WarningCheckNote } from '../../components/warnings/WarningCheckNote';
@@ -23,14 +23,11 @@ export const CampusScreen = observer(function CampusScreen({
   navigation,
 }: ScreenProps<'Campus'>) {
   const { t } = useTranslation();
-  const { campus, notifier } = useStores();
+  const { campus } = useStores();
   const { savedSchools } = campus;
   const refresh = useRefresh();
   const [isEditing, setIsEditing] = useState(false);
   const hasSchools = savedSchools.length > 0;
-  const areAlertsUndeliverable =
-    notifier.permission !== 'granted' &&
-    savedSchools.some(({ alertsOn }) => alertsOn);
   if (isEditing && !hasSchools) {
     setIsEditing(false);
   }
@@ -72,19 +69,15 @@ export const CampusScreen = observer(function CampusScreen({
         hasSchools && (
           <>
             <WarningCheckNote />
-            {areAlertsUndeliverable && (
-              <Card>
-                <NotificationPermissionNote />
-              </Card>
-            )}
+            {campus.watchedPlaces.length > 0 && <NotificationPermissionCard />}
           </>
         )
       }
       list={{
         data: savedSchools,
-        keyExtractor: ({ school }) => school.id,
+        keyExtractor: ({ schoolId }) => schoolId,
         renderItem: ({ item }) => (
-          <RemovableSchool savedSchool={item} isEditing={isEditing} />
+          <RemovableSchool school={item} isEditing={isEditing} />
         ),
         ListEmptyComponent: (
           <EmptyState
@@ -99,10 +92,10 @@ export const CampusScreen = observer(function CampusScreen({
 });
 
 function RemovableSchool({
-  savedSchool,
+  school,
   isEditing,
 }: {
-  savedSchool: SavedSchool;
+  school: SavedSchool;
   isEditing: boolean;
 }): ReactElement {
   const { t } = useTranslation();
@@ -110,29 +103,24 @@ function RemovableSchool({
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { campus, toasts } = useStores();
-  const { school } = savedSchool;
+  const { schoolId } = school;
   const name = getSchoolName(school, language);
   const label = t('campus.removeNamed', { name });
 
   async function removeSchool(): Promise<void> {
-    if (await campus.removeSchool(school.id)) {
+    if (await campus.removeSchool(schoolId)) {
       toasts.showInfo(t('campus.removed', { name }));
     }
   }
 
   if (!isEditing) {
     return (
-      <SwipeToRemove label={label} onRemove={removeSchool}>
-        {(isSwiped) => (
-          <SchoolCard
-            savedSchool={savedSchool}
-            onPress={() => {
-              if (!isSwiped) {
-                navigation.navigate('SchoolDetail', { schoolId: school.id });
-              }
-            }}
-          />
-        )}
+      <SwipeToRemove
+        label={label}
+        onRemove={removeSchool}
+        onPress={() => navigation.navigate('SchoolDetail', { schoolId })}
+      >
+        {(onPress) => <SchoolCard school={school} onPress={onPress} />}
       </SwipeToRemove>
     );
   }

@@ -33,10 +33,10 @@ export function SchoolDetailScreen({
   const { campus } = useStores();
   const { schoolId } = route.params;
   // Read once: the school stays on screen after its removal, so it can be added back.
-  const school = useMemo(
-    () => campus.getSavedSchool(schoolId)?.school ?? getSchool(schoolId),
-    [campus, schoolId],
-  );
+  const school = useMemo((): School | null => {
+    const savedSchool = campus.getSavedSchool(schoolId);
+    return savedSchool ? { ...savedSchool, id: schoolId } : getSchool(schoolId);
+  }, [campus, schoolId]);
   if (!school) {
     return (
       <Screen title={t('common.services.campus')}>

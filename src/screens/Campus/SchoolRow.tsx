@@ -13,6 +13,9 @@ import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { formatSchoolTownship } from './schoolLabels';
 
+/** An elementary and junior high school in one. It is listed under only one of its levels. */
+const COMBINED_SCHOOL_NAME = /(國中小|中小學)$/;
+
 /** A school of the directory, with a button that saves or removes it. */
 export const SchoolRow = observer(function SchoolRow({
   school,
@@ -29,6 +32,9 @@ export const SchoolRow = observer(function SchoolRow({
   const name = getSchoolName(school, language);
   const isSaved = campus.getSavedSchool(school.id) !== null;
   const level = t(`campus.levels.${school.level}`);
+  const isLevelInName =
+    name.toLowerCase().includes(level.toLowerCase()) ||
+    COMBINED_SCHOOL_NAME.test(school.name);
   const distance = school.isLocationApproximate
     ? t('campus.search.approximate')
     : userPosition && formatDistance(getDistanceKm(userPosition, school));
@@ -39,8 +45,7 @@ export const SchoolRow = observer(function SchoolRow({
           title={name}
           subtitle={joinParts(
             name !== school.name && school.name,
-            // One name can serve two levels, so the level shows unless the name states it.
-            !name.toLowerCase().includes(level.toLowerCase()) && level,
+            !isLevelInName && level,
             formatSchoolTownship(school, language),
             distance,
           )}

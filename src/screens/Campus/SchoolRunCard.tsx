@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
-import { getSchoolHints, type SchoolHint } from '../../domain/schoolHints';
+import {
+  getSchoolHints,
+  type SchoolHint,
+  type SchoolRunOccasion,
+} from '../../domain/schoolHints';
 import type { WeatherSnapshot } from '../../domain/weather';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -32,7 +36,11 @@ export const SchoolRunCard = observer(function SchoolRunCard({
   );
 });
 
-const HintRow = observer(function HintRow({ hint }: { hint: SchoolHint }) {
+const HintRow = observer(function HintRow({
+  hint,
+}: {
+  hint: SchoolHint<SchoolRunOccasion>;
+}) {
   const { t } = useTranslation();
   const { now } = useStores().clock;
   const { formatDayAndTime, formatTemperature } = useFormatter();

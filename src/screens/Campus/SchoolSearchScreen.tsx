@@ -15,7 +15,7 @@ import {
   type School,
   type SchoolLevel,
 } from '../../domain/school';
-import { getSchools, getSchoolsOfLevel } from '../../domain/schoolDirectory';
+import { listSchools } from '../../domain/schoolDirectory';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStores } from '../../hooks/useStores';
 import type { MapViewHandle } from '../../services/map';
@@ -39,10 +39,7 @@ export const SchoolSearchScreen = observer(function SchoolSearchScreen() {
     place.current ? createRegion(place.current, MAP_RADIUS_KM) : TAIWAN_REGION,
   );
   // Clustering a new array takes several frames, so the list is drawn first.
-  const mapSchools = useDeferredValue(
-    level ? getSchoolsOfLevel(level) : getSchools(),
-    NO_SCHOOLS,
-  );
+  const mapSchools = useDeferredValue(listSchools(level), NO_SCHOOLS);
   const isSearching = query.trim() !== '';
   const userPosition =
     place.deviceLocation?.status === 'located'

@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/Icon';
 import type { Language } from '../../domain/language';
-import type { School, SchoolLevel } from '../../domain/school';
+import type { SchoolDetails, SchoolLevel } from '../../domain/school';
 import type { Clothing } from '../../domain/schoolHints';
 import { formatTownship, getTownship } from '../../domain/townships';
 
@@ -20,7 +20,7 @@ export const CLOTHING_ICONS: Record<Clothing, IconName> = {
 };
 
 export function formatSchoolTownship(
-  school: School,
+  school: SchoolDetails,
   language: Language,
 ): string | null {
   const township = getTownship(school.townshipCode);

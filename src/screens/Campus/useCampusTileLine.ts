@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSnapshot } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
-import { useWarningFormatter } from '../../hooks/useWarningFormatter';
+import { useWarningTileLine } from '../../hooks/useWarningTileLine';
 import { joinParts } from '../../i18n/formatter';
 import { getRemoteData } from '../../stores/RemoteCache';
 import { useSchoolAdvice } from './useSchoolAdvice';
@@ -14,10 +14,13 @@ import { useSchoolAdvice } from './useSchoolAdvice';
 export function useCampusTileLine(): string {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { campus, clock, warnings } = useStores();
+  const { campus, clock } = useStores();
   const { formatTemperature } = useFormatter();
-  const { formatTitle } = useWarningFormatter();
-  const schools = campus.savedSchools.map(({ school }) => school);
+  const schools = campus.savedSchools.map((school) => ({
+    ...school,
+    name: getSchoolName(school, language),
+  }));
+  const warningLine = useWarningTileLine(schools);
   const [firstSchool = null] = schools;
   const snapshot = getRemoteData(useSnapshot(firstSchool));
   const { headline } = useSchoolAdvice(snapshot);
@@ -25,18 +28,9 @@ export function useCampusTileLine(): string {
     return t('campus.tileEmpty');
   }
 
-  for (const warning of warnings.findActive({})) {
-    const school = schools.find(({ townshipCode }) =>
-      warning.townshipCodes.includes(townshipCode),
-    );
-    if (school) {
-      return `${getSchoolName(school, language)}\n${formatTitle(warning)}`;
-    }
-  }
-
   const status =
     snapshot && !isSnapshotStale(snapshot, clock.now)
       ? joinParts(formatTemperature(snapshot.tempC), headline?.title)
       : t('campus.schoolCount', { count: schools.length });
-  return `${getSchoolName(firstSchool, language)}\n${status}`;
+  return warningLine ?? `${firstSchool.name}\n${status}`;
 }

@@ -1,13 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
-import {
-  getSchoolAdvice,
-  getSchoolHints,
-  type SchoolAdvice,
-  type SchoolHint,
-} from '../../domain/schoolHints';
+import { getSchoolAdvice, type SchoolHint } from '../../domain/schoolHints';
 import { getTaiwanDate } from '../../domain/taiwanTime';
-import type { WeatherSnapshot } from '../../domain/weather';
+import { isWeatherOutdated, type WeatherSnapshot } from '../../domain/weather';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
 import { formatPercent } from '../../i18n/formatter';
@@ -19,11 +14,14 @@ export interface AdviceText {
   reason: string;
 }
 
-export interface SchoolAdviceTexts {
+interface SchoolAdviceTexts {
   clothing: AdviceText | null;
   umbrella: AdviceText | null;
-  /** The one to show where there is room for one: an umbrella if needed, else the clothing. */
-  headline: (AdviceText & { sentence: string }) | null;
+  /**
+   * For a summary: an umbrella if needed, else the clothing. A summary cannot
+   * state the data's age, so this is null for outdated weather.
+   */
+  headline: AdviceText | null;
 }
 
 /** The caller must be an `observer`. */
@@ -33,9 +31,10 @@ export function useSchoolAdvice(
   const { t } = useTranslation();
   const { now } = useStores().clock;
   const { formatTemperature } = useFormatter();
-  const { coldest, wettest }: SchoolAdvice = getSchoolAdvice(
-    snapshot ? getSchoolHints(snapshot, now) : [],
-  );
+  if (!snapshot) {
+    return { clothing: null, umbrella: null, headline: null };
+  }
+  const { coldest, wettest } = getSchoolAdvice(snapshot, now);
 
   function formatWhen({ occasion, time }: SchoolHint): string {
     return occasion === 'now' || getTaiwanDate(time) === getTaiwanDate(now)
@@ -74,12 +73,6 @@ export function useSchoolAdvice(
   return {
     clothing,
     umbrella,
-    headline: headline && {
-      ...headline,
-      sentence: t('campus.hints.summary', {
-        item: headline.title,
-        reason: headline.reason,
-      }),
-    },
+    headline: isWeatherOutdated(snapshot, now) ? null : headline,
   };
 }

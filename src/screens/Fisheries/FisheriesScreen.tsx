@@ -1,26 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { SwipeToDelete } from '../../components/DeleteControls';
 import { EmptyState } from '../../components/EmptyState';
-import { NotificationPermissionNote } from '../../components/NotificationPermissionNote';
+import { NotificationPermissionCard } from '../../components/NotificationPermissionCard';
 import { ListScreen } from '../../components/Screen';
-import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WarningCheckNote } from '../../components/warnings/WarningCheckNote';
-import type { Spot } from '../../domain/spot';
 import { useRefresh } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
-import { DeleteSpotDialog } from './DeleteSpotDialog';
 import { SpotCard } from './SpotCard';
 
 export const FisheriesScreen = observer(function FisheriesScreen({
   navigation,
 }: ScreenProps<'Fisheries'>) {
   const { t } = useTranslation();
-  const { notifier, spots } = useStores();
+  const { spots } = useStores();
   const refresh = useRefresh();
   const savedSpots = spots.all;
   const hasSpots = savedSpots.length > 0;
@@ -47,7 +42,18 @@ export const FisheriesScreen = observer(function FisheriesScreen({
       list={{
         data: savedSpots,
         keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => <DeletableSpot spot={item} />,
+        renderItem: ({ item }) => (
+          <SwipeToDelete
+            feature="fisheries"
+            name={item.name}
+            deleteRecord={() => spots.deleteSpot(item.id)}
+            onPress={() =>
+              navigation.navigate('SpotDetail', { spotId: item.id })
+            }
+          >
+            {(onPress) => <SpotCard spot={item} onPress={onPress} />}
+          </SwipeToDelete>
+        ),
         ListEmptyComponent: (
           <EmptyState
             scene="sea"
@@ -56,43 +62,8 @@ export const FisheriesScreen = observer(function FisheriesScreen({
             message={t('fisheries.empty.message')}
           />
         ),
-        ListFooterComponent:
-          hasSpots && notifier.permission !== 'granted' ? (
-            <Card>
-              <NotificationPermissionNote />
-            </Card>
-          ) : null,
+        ListFooterComponent: hasSpots ? <NotificationPermissionCard /> : null,
       }}
     />
   );
 });
-
-function DeletableSpot({ spot }: { spot: Spot }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <SwipeToRemove
-        label={t('fisheries.delete.actionNamed', { name: spot.name })}
-        onRemove={() => setIsConfirming(true)}
-      >
-        {(isSwiped) => (
-          <SpotCard
-            spot={spot}
-            onPress={() => {
-              if (!isSwiped) {
-                navigation.navigate('SpotDetail', { spotId: spot.id });
-              }
-            }}
-          />
-        )}
-      </SwipeToRemove>
-      <DeleteSpotDialog
-        spot={spot}
-        isVisible={isConfirming}
-        onDismiss={() => setIsConfirming(false)}
-      />
-    </>
-  );
-}

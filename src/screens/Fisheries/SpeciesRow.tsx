@@ -2,13 +2,13 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/Note';
+import { SummaryRow } from '../../components/weather/SummaryRow';
 import { getSpeciesFlag, type Species } from '../../domain/species';
 import { useLanguage } from '../../hooks/useLanguage';
 import { joinParts } from '../../i18n/formatter';
 import { addOpacity } from '../../theme/colors';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
-import { SpotHeader } from './SpotHeader';
 import { useSpotFormatter } from './useSpotFormatter';
 
 const BAR_HEIGHT = 7;
@@ -37,7 +37,7 @@ export const SpeciesRow = observer(function SpeciesRow({
   const startPercent = toPercent(species.tempMinC);
   return (
     <View accessible style={styles.row}>
-      <SpotHeader
+      <SummaryRow
         title={species.name[language]}
         subtitle={joinParts(
           t('fisheries.species.range', { range: formatSpeciesRange(species) }),
@@ -50,7 +50,7 @@ export const SpeciesRow = observer(function SpeciesRow({
             tone={flag === 'inRange' ? 'low' : 'high'}
           />
         )}
-      </SpotHeader>
+      </SummaryRow>
       <View style={[styles.track, { backgroundColor: colors.divider }]}>
         <View
           style={[

@@ -1,11 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { smoothRoundedValues } from '../../components/chart/geometry';
 import type { TimeLabel } from '../../components/chart/layout';
-import { TimeChart } from '../../components/chart/TimeChart';
+import { TemperatureChart } from '../../components/chart/TemperatureChart';
+import { EmptyChart, TimeChart } from '../../components/chart/TimeChart';
+import { findMaximum } from '../../domain/extremes';
 import { findHighestWaves } from '../../domain/marine';
 import {
   DAY_MS,
@@ -13,7 +12,6 @@ import {
   getTaiwanWallClock,
   toEpochMs,
 } from '../../domain/taiwanTime';
-import { convertTemperature } from '../../domain/units';
 import {
   getStepsFrom,
   type HourlyForecast,
@@ -21,15 +19,11 @@ import {
 } from '../../domain/weather';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
-import {
-  formatNumber,
-  formatPercent,
-  formatTime,
-  joinParts,
-} from '../../i18n/formatter';
+import { formatTime, joinParts } from '../../i18n/formatter';
 import { formatWaveHeight } from './useSpotFormatter';
 
 const CHART_DURATION_MS = 3 * DAY_MS;
+const RAIN_CHANCE_INTERVAL_HOURS = 3;
 
 /** The steps of the next 72 hours, with "Now" and a weekday at each midnight as labels. */
 function useTimeAxis<Step extends { time: string }>(
@@ -37,7 +31,7 @@ function useTimeAxis<Step extends { time: string }>(
 ): {
   steps: Step[];
   timeLabels: TimeLabel[];
-  formatStepTime: (step: Step) => string;
+  formatStepTime: (time: string) => string;
 } {
   const { t } = useTranslation();
   const { now } = useStores().clock;
@@ -57,20 +51,9 @@ function useTimeAxis<Step extends { time: string }>(
   return {
     steps,
     timeLabels,
-    formatStepTime: ({ time }) =>
+    formatStepTime: (time) =>
       `${formatDay(getTaiwanDate(time), now)} ${formatTime(time)}`,
   };
-}
-
-function MissingChart({ message }: { message: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Card title={t('fisheries.chart.title')}>
-      <AppText variant="detail" isMuted>
-        {message}
-      </AppText>
-    </Card>
-  );
 }
 
 export const WaveChart = observer(function WaveChart({
@@ -81,11 +64,14 @@ export const WaveChart = observer(function WaveChart({
   const { t } = useTranslation();
   const { formatWind } = useFormatter();
   const { steps, timeLabels, formatStepTime } = useTimeAxis(marineHourly);
+  const title = t('fisheries.chart.title');
   if (marineHourly.length === 0) {
-    return <MissingChart message={t('fisheries.chart.noSeaData')} />;
+    return (
+      <EmptyChart title={title} message={t('fisheries.chart.noSeaData')} />
+    );
   }
   if (steps.length < 2) {
-    return <MissingChart message={t('fisheries.chart.expired')} />;
+    return <EmptyChart title={title} message={t('fisheries.chart.expired')} />;
   }
 
   // Heights arrive rounded to whole decimetres.
@@ -97,7 +83,7 @@ export const WaveChart = observer(function WaveChart({
     value: lineValuesM[index] ?? null,
     dashedValue: step.windKph,
     readout: joinParts(
-      formatStepTime(step),
+      formatStepTime(step.time),
       formatWaveHeight(step.waveM),
       formatWind(step.windKph),
     ),
@@ -107,15 +93,20 @@ export const WaveChart = observer(function WaveChart({
     0,
     steps.findIndex(({ time }) => time === peakTime),
   );
+  // The wind line has no axis, so without its peak a breeze would look like a gale.
+  const windPeak = t('fisheries.chart.windPeak', {
+    wind: formatWind(findMaximum(steps.map(({ windKph }) => windKph))),
+  });
   return (
     <TimeChart
-      title={t('fisheries.chart.title')}
+      title={title}
       legend={{
         line: t('fisheries.metrics.waves'),
-        dashedLine: t('weather.wind'),
+        dashedLine: windPeak,
       }}
       summary={t('fisheries.chart.marineSummary', {
         readout: points[peakIndex]?.readout,
+        windPeak,
       })}
       points={points}
       timeLabels={timeLabels}
@@ -132,44 +123,26 @@ export const AirChart = observer(function AirChart({
   hourly: readonly HourlyForecast[];
 }) {
   const { t } = useTranslation();
-  const { formatTemperature, temperatureUnit } = useFormatter();
+  const { formatTemperature } = useFormatter();
   const { steps, timeLabels, formatStepTime } = useTimeAxis(hourly);
-  const temperaturesC = steps.map((step) => step.tempC);
-  const coldestIndex = temperaturesC.indexOf(
-    Math.min(...temperaturesC.filter((tempC) => tempC !== null)),
-  );
-  if (steps.length < 2 || coldestIndex === -1) {
-    return <MissingChart message={t('fisheries.chart.expired')} />;
+  const title = t('fisheries.chart.title');
+  const lowestC = Math.min(...steps.flatMap(({ tempC }) => tempC ?? []));
+  const coldestStep = steps.find(({ tempC }) => tempC === lowestC);
+  if (steps.length < 2 || !coldestStep) {
+    return <EmptyChart title={title} message={t('fisheries.chart.expired')} />;
   }
-
-  const smoothedTemperaturesC = smoothRoundedValues(temperaturesC);
-  const points = steps.map((step, index) => {
-    const tempC = smoothedTemperaturesC[index] ?? null;
-    const time = toEpochMs(step.time);
-    // Rain chance is forecast for 3 hours at a time, and hourly bars would overlap.
-    const hasBar = getTaiwanWallClock(time).hour() % 3 === 0;
-    return {
-      time,
-      value: tempC === null ? null : convertTemperature(tempC, temperatureUnit),
-      barPercent: hasBar ? step.rainChance : null,
-      readout: joinParts(
-        formatStepTime(step),
-        formatTemperature(step.tempC),
-        `${t('weather.rain')} ${formatPercent(step.rainChance)}`,
-      ),
-    };
-  });
   return (
-    <TimeChart
-      title={t('fisheries.chart.title')}
-      legend={{ line: t('fisheries.chart.air'), bars: t('weather.rain') }}
+    <TemperatureChart
+      title={title}
       summary={t('fisheries.chart.airSummary', {
-        readout: points[coldestIndex]?.readout,
+        temperature: formatTemperature(lowestC),
+        time: formatStepTime(coldestStep.time),
       })}
-      points={points}
+      steps={steps}
       timeLabels={timeLabels}
-      formatTick={(value) => `${formatNumber(value)}°`}
-      initialIndex={coldestIndex}
+      formatStepTime={formatStepTime}
+      initialIndex={steps.indexOf(coldestStep)}
+      barIntervalHours={RAIN_CHANCE_INTERVAL_HOURS}
     />
   );
 });

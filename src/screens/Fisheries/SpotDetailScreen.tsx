@@ -32,7 +32,7 @@ export const SpotDetailScreen = observer(function SpotDetailScreen({
   const { formatSpotDescription, formatUpdated } = useSpotFormatter();
   const refresh = useRefresh();
   const spot = spots.getSpot(route.params.spotId);
-  const state = useSnapshot(spot?.position ?? null);
+  const state = useSnapshot(spot);
   if (!spot) {
     return (
       <Screen title={t('common.services.fisheries')}>
@@ -68,7 +68,7 @@ export const SpotDetailScreen = observer(function SpotDetailScreen({
         {(data) => <SpotWeather spot={spot} snapshot={data} />}
       </SnapshotView>
       {/* No "no warnings" note: beside a sea forecast it would read as an all-clear. */}
-      <WarningList townshipCode={spot.position.townshipCode} />
+      <WarningList townshipCode={spot.townshipCode} />
       {snapshot && <SpotSources spot={spot} snapshot={snapshot} />}
     </Screen>
   );

@@ -1,15 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useController, useForm, type FieldError } from 'react-hook-form';
+import { nanoid } from 'nanoid/non-secure';
+import { useRef, useState, type ReactElement } from 'react';
+import {
+  useController,
+  useForm,
+  useWatch,
+  type FieldError,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { DeleteButton } from '../../components/DeleteControls';
 import { Screen } from '../../components/Screen';
 import { FormField, TextField } from '../../components/TextField';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { truncateName } from '../../domain/nameSchema';
 import type { Place } from '../../domain/placeIndex';
 import {
   MAX_SPOT_NAME_LENGTH,
@@ -20,10 +28,11 @@ import {
 } from '../../domain/spot';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
-import { DeleteSpotDialog } from './DeleteSpotDialog';
 import { PositionField } from './PositionField';
 import { SpeciesField } from './SpeciesField';
 import { SPOT_TYPE_ICONS } from './spotTypeIcons';
+
+const POSITION_FIELDS = ['lat', 'lon', 'townshipCode'] as const;
 
 const NEW_SPOT: Partial<SpotDraft> = {
   name: '',
@@ -32,53 +41,42 @@ const NEW_SPOT: Partial<SpotDraft> = {
 };
 
 export function SpotEditorScreen({
-  navigation,
   route,
 }: ScreenProps<'SpotEditor'>): ReactElement {
   const { t } = useTranslation();
   const { spots } = useStores();
-  const { spotId } = route.params;
-  const [spot] = useState(() => (spotId ? spots.getSpot(spotId) : null));
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  // A new spot gets its id here, so that a double tap on Save cannot add it twice.
+  const [spotId] = useState(() => route.params.spotId ?? nanoid());
+  const [spot] = useState(() => spots.getSpot(spotId));
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const scrollRef = useRef<ScrollView>(null);
   const suggestedNameRef = useRef('');
-  const { control, formState, handleSubmit } = useForm<SpotDraft>({
+  const { control, formState, handleSubmit, setValue } = useForm<SpotDraft>({
     resolver: zodResolver(spotDraftSchema),
     defaultValues: spot ?? NEW_SPOT,
   });
   const name = useController({ control, name: 'name' });
-  const position = useController({ control, name: 'position' });
   const type = useController({ control, name: 'type' }).field;
   const speciesIds = useController({ control, name: 'speciesIds' }).field;
-
-  // The action waits for a render in which the guard is off.
-  useEffect(() => {
-    if (exitAction) {
-      navigation.dispatch(exitAction);
-    }
-  }, [exitAction, navigation]);
+  const [lat, lon, townshipCode] = useWatch({ control, name: POSITION_FIELDS });
 
   async function saveSpot(draft: SpotDraft): Promise<void> {
-    if (spot) {
-      if (await spots.updateSpot(spot, draft)) {
-        setExitAction(StackActions.pop());
-      }
-      return;
-    }
-    const newSpotId = await spots.addSpot(draft);
-    if (newSpotId) {
-      setExitAction(StackActions.replace('SpotDetail', { spotId: newSpotId }));
+    if (await spots.saveSpot(draft, spotId)) {
+      // Returns to the spot's screen, or replaces the editor with it for a new spot.
+      setExitAction(StackActions.popTo('SpotDetail', { spotId }));
     }
   }
 
-  function applyPlace({ lat, lon, townshipCode, ...place }: Place): void {
-    position.field.onChange({ lat, lon, townshipCode });
+  function applyPlace(place: Place): void {
+    for (const field of POSITION_FIELDS) {
+      setValue(field, place[field], {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
     // A name that the user typed is kept.
     if (['', suggestedNameRef.current].includes(name.field.value.trim())) {
-      suggestedNameRef.current = place.name
-        .slice(0, MAX_SPOT_NAME_LENGTH)
-        .trim();
+      suggestedNameRef.current = truncateName(place.name, MAX_SPOT_NAME_LENGTH);
       name.field.onChange(suggestedNameRef.current);
     }
   }
@@ -100,10 +98,11 @@ export function SpotEditorScreen({
       scrollRef={scrollRef}
       actions={
         spot && (
-          <IconButton
-            icon="trash-can-outline"
-            label={t('fisheries.delete.action')}
-            onPress={() => setIsConfirmingDeletion(true)}
+          <DeleteButton
+            feature="fisheries"
+            name={spot.name}
+            deleteRecord={() => spots.deleteSpot(spotId)}
+            onDeleted={() => setExitAction(StackActions.popTo('Fisheries'))}
           />
         )
       }
@@ -119,9 +118,9 @@ export function SpotEditorScreen({
     >
       <Card>
         <PositionField
-          position={position.field.value}
+          position={townshipCode ? { lat, lon, townshipCode } : undefined}
           icon={SPOT_TYPE_ICONS[type.value]}
-          error={formatError(position.fieldState.error)}
+          error={formatError(formState.errors.townshipCode)}
           onPick={applyPlace}
         />
         <TextField
@@ -151,15 +150,10 @@ export function SpotEditorScreen({
         spotType={type.value}
         onChange={speciesIds.onChange}
       />
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !exitAction} />
-      {spot && (
-        <DeleteSpotDialog
-          spot={spot}
-          isVisible={isConfirmingDeletion}
-          onDismiss={() => setIsConfirmingDeletion(false)}
-          onDeleted={() => setExitAction(StackActions.popTo('Fisheries'))}
-        />
-      )}
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty}
+        exitAction={exitAction}
+      />
     </Screen>
   );
 }

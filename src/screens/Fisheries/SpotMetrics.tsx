@@ -71,12 +71,18 @@ export const SpotMetrics = observer(function SpotMetrics({
   }
 
   const nextTide = findNextTide(snapshot.tides, now);
+  const { wave } = snapshot.dataSources;
+  const isWaveForecast = wave !== null && wave.kind !== 'station';
   return (
     <MetricRow>
       <Metric
         icon={selectIcon('waves')}
         value={formatWaveHeight(snapshot.waveM)}
-        label={t('fisheries.metrics.waves')}
+        label={t(
+          isWaveForecast
+            ? 'fisheries.metrics.forecastWaves'
+            : 'fisheries.metrics.waves',
+        )}
       />
       {windMetric}
       <Metric

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
 import { Note } from '../../components/Note';
 import { WarningBadge } from '../../components/warnings/WarningBadge';
+import { DailyForecastCard } from '../../components/weather/DailyForecastCard';
+import { SummaryRow } from '../../components/weather/SummaryRow';
+import { CurrentWeatherSummary } from '../../components/weather/WeatherSummary';
 import { hasSeaData } from '../../domain/marine';
 import type { Spot } from '../../domain/spot';
 import { findSpotCaution } from '../../domain/spotCaution';
@@ -16,11 +19,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useStores } from '../../hooks/useStores';
 import { formatNumber, joinParts } from '../../i18n/formatter';
 import { Greyed } from '../../theme/ThemeContext';
-import { DailyForecastCard } from '../Home/DailyForecastCard';
 import { SpeciesCard } from './SpeciesCard';
 import { CautionPanel } from './SpotCaution';
 import { AirChart, WaveChart } from './SpotCharts';
-import { AirConditions, SpotHeader } from './SpotHeader';
 import { SpotMetrics } from './SpotMetrics';
 import { TideCard } from './TideCard';
 
@@ -45,7 +46,7 @@ export const SpotWeather = observer(function SpotWeather({
       <Greyed isGreyed={isForecastStale(marineForecast, now)}>
         <WaveChart marineHourly={snapshot.marineHourly} />
       </Greyed>
-      <TideCard tides={snapshot.tides} position={spot.position} />
+      <TideCard tides={snapshot.tides} position={spot} />
     </>
   );
 
@@ -89,7 +90,7 @@ const CurrentConditions = observer(function CurrentConditions({
   const wavePeriodS = findStepAt(marineHourly, now)?.wavePeriodS ?? null;
   return (
     <Card>
-      <SpotHeader
+      <SummaryRow
         title={formatCondition(condition) ?? t('common.time.now')}
         subtitle={joinParts(
           windDirectionDeg !== null &&
@@ -100,11 +101,11 @@ const CurrentConditions = observer(function CurrentConditions({
             }),
         )}
       >
-        <AirConditions position={spot.position} snapshot={snapshot} />
-      </SpotHeader>
+        <CurrentWeatherSummary position={spot} snapshot={snapshot} />
+      </SummaryRow>
       <Divider />
       <SpotMetrics snapshot={snapshot} />
-      <WarningBadge townshipCode={spot.position.townshipCode} />
+      <WarningBadge townshipCode={spot.townshipCode} />
       {caution && <CautionPanel caution={caution} spotType={spot.type} />}
     </Card>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { EmptyChart } from '../../components/chart/TimeChart';
 import { Chip, ChipScroller } from '../../components/Chip';
 import { getSunTimes } from '../../domain/astronomy';
 import type { Coordinates } from '../../domain/coordinates';
@@ -40,11 +41,10 @@ export const TideCard = observer(function TideCard({
     dates.find((candidate) => candidate === selectedDate) ?? dates[0];
   if (!date) {
     return (
-      <Card title={t('fisheries.tides.title')}>
-        <AppText variant="detail" isMuted>
-          {t('fisheries.tides.noSeaData')}
-        </AppText>
-      </Card>
+      <EmptyChart
+        title={t('fisheries.tides.title')}
+        message={t('fisheries.tides.noSeaData')}
+      />
     );
   }
 

@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { AppText, useTextStyle } from '../../components/AppText';
 import {
   createAreaPath,
   createLinePath,
 } from '../../components/chart/geometry';
+import { useChartWidth } from '../../components/chart/useChartWidth';
 import { getTaiwanDate } from '../../domain/taiwanTime';
 import type { Tide } from '../../domain/weather';
 import { useStores } from '../../hooks/useStores';
@@ -29,10 +30,7 @@ export const TideCurve = observer(function TideCurve({
   const { now } = useStores().clock;
   const { colors, textScale } = useTheme();
   const { formatTideEvent } = useSpotFormatter();
-  // Until it is measured: the window without the screen's margins and the card's padding.
-  const estimatedWidth = useWindowDimensions().width - 4 * SPACE.lg;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const width = measuredWidth || estimatedWidth;
+  const { width, onLayout } = useChartWidth();
   const labelWidth = LABEL_WIDTH * textScale;
   const layout = layOutTides({ tides, date, width, labelWidth });
   const { curve, events, datumY, hasOverlappingLabels } = layout;
@@ -46,7 +44,7 @@ export const TideCurve = observer(function TideCurve({
       accessible
       role="img"
       aria-label={descriptions.join(', ')}
-      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       {!hasOverlappingLabels && (
         <TideLabels type="high" events={events} labelWidth={labelWidth} />

@@ -5,7 +5,7 @@ import { findSpotCaution } from '../../domain/spotCaution';
 import { isSnapshotStale, type WeatherSnapshot } from '../../domain/weather';
 import { useSnapshot } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
-import { useWarningFormatter } from '../../hooks/useWarningFormatter';
+import { useWarningTileLine } from '../../hooks/useWarningTileLine';
 import { joinParts } from '../../i18n/formatter';
 import { getRemoteData } from '../../stores/RemoteCache';
 import { formatWaveHeight, useSpotFormatter } from './useSpotFormatter';
@@ -13,13 +13,13 @@ import { formatWaveHeight, useSpotFormatter } from './useSpotFormatter';
 /** The spot under the most severe warning, else the first spot's conditions. */
 export function useFisheriesTileLine(): string {
   const { t } = useTranslation();
-  const { clock, spots, warnings } = useStores();
+  const { clock, spots } = useStores();
   const { formatCondition, formatTemperature, formatTideEvent } =
     useSpotFormatter();
-  const { formatTitle } = useWarningFormatter();
   const savedSpots = spots.all;
-  const [firstSpot] = savedSpots;
-  const firstSnapshot = getRemoteData(useSnapshot(firstSpot?.position ?? null));
+  const warningLine = useWarningTileLine(savedSpots);
+  const [firstSpot = null] = savedSpots;
+  const firstSnapshot = getRemoteData(useSnapshot(firstSpot));
 
   function formatConditions(spot: Spot, snapshot: WeatherSnapshot): string {
     const caution = findSpotCaution(spot, snapshot, clock.now);
@@ -42,15 +42,6 @@ export function useFisheriesTileLine(): string {
   if (!firstSpot) {
     return t('fisheries.tileEmpty');
   }
-  const [warningLine] = warnings
-    .findActive({})
-    .flatMap((warning) =>
-      savedSpots
-        .filter(({ position }) =>
-          warning.townshipCodes.includes(position.townshipCode),
-        )
-        .map(({ name }) => `${name}\n${formatTitle(warning)}`),
-    );
   const status =
     firstSnapshot && !isSnapshotStale(firstSnapshot, clock.now)
       ? formatConditions(firstSpot, firstSnapshot)

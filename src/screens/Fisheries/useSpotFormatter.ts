@@ -53,8 +53,8 @@ export function useSpotFormatter() {
     return township && formatTownship(township, language);
   }
 
-  function formatSpotDescription({ type, position }: Spot): string {
-    return joinParts(t(`fisheries.shortTypes.${type}`), formatArea(position));
+  function formatSpotDescription(spot: Spot): string {
+    return joinParts(t(`fisheries.shortTypes.${spot.type}`), formatArea(spot));
   }
 
   function formatTideEvent({ type, time }: Tide): string {
@@ -76,10 +76,16 @@ export function useSpotFormatter() {
 
   function formatCautionSummary(caution: SpotCaution, now: number): string {
     if (caution.kind === 'coldSnap') {
-      return t('fisheries.cautions.coldSnap.summary', {
-        temperature: formatter.formatTemperature(caution.low.tempC),
-        when: formatLowTime(caution.low, now),
-      });
+      const temperature = formatter.formatTemperature(caution.low.tempC);
+      const when = formatLowTime(caution.low, now);
+      const onset = formatLowTime(caution.onset, now);
+      return onset === when
+        ? t('fisheries.cautions.coldSnap.summary', { temperature, when })
+        : t('fisheries.cautions.coldSnap.summaryWithOnset', {
+            onset,
+            temperature,
+            when,
+          });
     }
     const height = formatWaveHeight(caution.peakWaveM);
     return toEpochMs(caution.startTime) <= now

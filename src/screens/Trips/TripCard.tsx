@@ -6,9 +6,11 @@ import { Card, Divider } from '../../components/Card';
 import { IconBadge } from '../../components/Icon';
 import { Note, Pill } from '../../components/Note';
 import { WARNING_ICONS } from '../../components/warnings/warningIcons';
+import { SummaryRow } from '../../components/weather/SummaryRow';
+import { WeatherSummary } from '../../components/weather/WeatherSummary';
 import type { Trip } from '../../domain/trip';
 import { getTripStatus } from '../../domain/tripSchedule';
-import { findTripWarning } from '../../domain/tripWarning';
+import { findWarnedPlace } from '../../domain/warnedPlace';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useStores } from '../../hooks/useStores';
 import { useWarningFormatter } from '../../hooks/useWarningFormatter';
@@ -18,7 +20,6 @@ import { useTheme } from '../../theme/ThemeContext';
 import { ACTIVITY_ICONS } from './activityIcons';
 import { useNextStopWeather } from './useNextStopWeather';
 import { useTripFormatter } from './useTripFormatter';
-import { WeatherSummary } from './WeatherSummary';
 
 export const TripCard = observer(function TripCard({
   trip,
@@ -37,7 +38,7 @@ export const TripCard = observer(function TripCard({
   const status = getTripStatus(trip, clock.now);
   const summary = formatter.formatSummary(trip);
   const timing = formatter.formatTiming(trip, clock.now);
-  const match = findTripWarning(trip, warnings.findActive({}), clock.now);
+  const match = findWarnedPlace(trip.stops, warnings.active, clock.now);
   const label = joinParts(
     trip.title,
     summary,
@@ -75,26 +76,23 @@ export const TripCard = observer(function TripCard({
       {stop && (
         <>
           <Divider />
-          <View style={isCompact ? styles.stack : styles.header}>
-            <View style={!isCompact && styles.texts}>
-              <AppText variant="caption" isMuted>
-                {joinParts(
-                  t('trips.nextStop'),
-                  formatter.formatShortDate(stop.date),
-                  stop.time,
-                )}
-              </AppText>
-              <AppText variant="strong">{stop.name}</AppText>
-            </View>
+          <SummaryRow
+            title={stop.name}
+            subtitle={joinParts(
+              t('trips.nextStop'),
+              formatter.formatShortDate(stop.date),
+              stop.time,
+            )}
+          >
             {weather && <WeatherSummary weather={weather} isSmall />}
-          </View>
+          </SummaryRow>
         </>
       )}
       {match && (
         <Note
           icon={WARNING_ICONS[match.warning.kind]}
           tone={match.warning.severity}
-          text={joinParts(formatTitle(match.warning), match.stop.name)}
+          text={joinParts(formatTitle(match.warning), match.place.name)}
         />
       )}
     </Card>
@@ -103,7 +101,6 @@ export const TripCard = observer(function TripCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  stack: { gap: SPACE.sm },
   texts: { flex: 1 },
   wrappingRow: {
     flexDirection: 'row',

@@ -1,21 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/Card';
+import { SwipeToDelete } from '../../components/DeleteControls';
 import { EmptyState } from '../../components/EmptyState';
+import { NotificationPermissionCard } from '../../components/NotificationPermissionCard';
 import { ListScreen } from '../../components/Screen';
-import { SwipeToRemove } from '../../components/SwipeToRemove';
 import { WarningCheckNote } from '../../components/warnings/WarningCheckNote';
-import type { Trip } from '../../domain/trip';
-import { getTripStatus, type TripStatus } from '../../domain/tripSchedule';
+import { getTripStatus } from '../../domain/tripSchedule';
 import { useRefresh } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACE } from '../../theme/metrics';
-import { DeleteTripDialog } from './DeleteTripDialog';
 import { TripCard } from './TripCard';
 
 export const TripsScreen = observer(function TripsScreen({
@@ -29,7 +26,7 @@ export const TripsScreen = observer(function TripsScreen({
   const hasTrips = allTrips.length > 0;
 
   function addTrip(): void {
-    if (trips.checkTripLimit()) {
+    if (trips.checkCapacity()) {
       navigation.navigate('TripEditor', {});
     }
   }
@@ -44,14 +41,23 @@ export const TripsScreen = observer(function TripsScreen({
         data: allTrips,
         keyExtractor: ({ id }) => id,
         renderItem: ({ item, index }) => (
-          <TripListItem
-            trip={item}
-            section={
-              statuses[index] === statuses[index - 1]
-                ? undefined
-                : statuses[index]
-            }
-          />
+          <View style={styles.item}>
+            {statuses[index] !== statuses[index - 1] && (
+              <SectionTitle>
+                {t(`trips.statuses.${getTripStatus(item, clock.now)}`)}
+              </SectionTitle>
+            )}
+            <SwipeToDelete
+              feature="trips"
+              name={item.title}
+              deleteRecord={() => trips.deleteTrip(item.id)}
+              onPress={() =>
+                navigation.navigate('TripDetail', { tripId: item.id })
+              }
+            >
+              {(onPress) => <TripCard trip={item} onPress={onPress} />}
+            </SwipeToDelete>
+          </View>
         ),
         ListEmptyComponent: (
           <EmptyState
@@ -59,49 +65,13 @@ export const TripsScreen = observer(function TripsScreen({
             message={t('trips.empty.message')}
           />
         ),
+        ListFooterComponent:
+          trips.watchedPlaces.length > 0 ? (
+            <NotificationPermissionCard />
+          ) : null,
       }}
     />
   );
 });
-
-function TripListItem({
-  trip,
-  section,
-}: {
-  trip: Trip;
-  /** Set for the first trip of each status. */
-  section?: TripStatus;
-}): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  return (
-    <View style={styles.item}>
-      {section && <SectionTitle>{t(`trips.statuses.${section}`)}</SectionTitle>}
-      <View>
-        <SwipeToRemove
-          label={t('trips.delete.actionNamed', { title: trip.title })}
-          onRemove={() => setIsConfirmingDeletion(true)}
-        >
-          {(isSwiped) => (
-            <TripCard
-              trip={trip}
-              onPress={() => {
-                if (!isSwiped) {
-                  navigation.navigate('TripDetail', { tripId: trip.id });
-                }
-              }}
-            />
-          )}
-        </SwipeToRemove>
-        <DeleteTripDialog
-          trip={trip}
-          isVisible={isConfirmingDeletion}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      </View>
-    </View>
-  );
-}
 
 const styles = StyleSheet.create({ item: { gap: SPACE.sm } });

@@ -1,7 +1,7 @@
 import { getStopForecast, type StopWeather } from '../../domain/stopForecast';
 import type { Trip, TripStop } from '../../domain/trip';
 import { findNextStop } from '../../domain/tripSchedule';
-import { isForecastStale, isSnapshotStale } from '../../domain/weather';
+import { isWeatherOutdated } from '../../domain/weather';
 import { useSnapshot } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
 import { getRemoteData } from '../../stores/RemoteCache';
@@ -17,12 +17,7 @@ export function useNextStopWeather(trip: Trip | null): {
   const { now } = useStores().clock;
   const stop = trip && findNextStop(trip, now);
   const snapshot = getRemoteData(useSnapshot(stop));
-  if (
-    !stop ||
-    !snapshot ||
-    isSnapshotStale(snapshot, now) ||
-    isForecastStale(snapshot.dataSources.forecast, now)
-  ) {
+  if (!stop || !snapshot || isWeatherOutdated(snapshot, now)) {
     return { stop, weather: null };
   }
   const forecast = getStopForecast(stop, snapshot, now);

@@ -1,18 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../support/interactions';
 import { createFakeServices } from '../../support/fakeServices';
 import { loadStores, renderApp } from '../../support/renderApp';
-import { openEditor, press, searchPlace } from '../../support/tripActions';
+import { openEditor, searchPlace } from '../../support/tripActions';
 
 async function openPicker(services = createFakeServices()) {
   await openEditor(undefined, services);
-  await press('Add a stop');
+  await pressControl('Add a stop');
 }
 
 describe('PlacePicker', () => {
   it("lists a category's points", async () => {
     await openPicker();
 
-    await press('Port', 'radio');
+    await pressControl('Port', 'radio');
 
     expect(
       screen.getByRole('button', {
@@ -28,9 +29,9 @@ describe('PlacePicker', () => {
       lat: 23.577,
       lon: 120.962,
     });
-    await press('Use this place');
+    await pressControl('Use this place');
 
-    expect(screen.getByDisplayValue('Xinyi')).toBeVisible();
+    expect(screen.getByLabelText('Stop name')).toHaveDisplayValue('Xinyi');
   });
 
   it('refuses a point outside the coverage', async () => {
@@ -47,7 +48,7 @@ describe('PlacePicker', () => {
     services.location.permission = 'blocked';
     await openPicker(services);
 
-    await press('Use my location');
+    await pressControl('Use my location');
 
     expect(
       screen.getByText(
@@ -76,7 +77,7 @@ describe('PlacePicker', () => {
     services.device.time += 7 * 86_400_000;
     await renderApp(await loadStores(services), 'TripEditor', {});
 
-    await press('Add a stop');
+    await pressControl('Add a stop');
 
     expect(
       screen.getByRole('button', { name: /^Yushan, Mountain/ }),

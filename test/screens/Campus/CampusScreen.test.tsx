@@ -1,13 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressControl } from '../../support/interactions';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { createFakeServices } from '../../support/fakeServices';
 import { LONGAN_SCHOOL, createSchools } from '../../support/schools';
-import { createHours } from '../../support/snapshots';
+import {
+  createHours,
+  createSnapshot,
+  createSource,
+} from '../../support/snapshots';
 import { createWarning } from '../../support/warnings';
-import { pressControl, renderCampus } from './renderCampus';
+import { renderCampus } from './renderCampus';
 
 let mockIsDirectoryLoaded = false;
 jest.mock('../../../src/data/generated/schools.json', () => {
@@ -44,6 +49,25 @@ describe('Campus', () => {
     await renderCampus('Campus', { snapshot });
 
     expect(screen.getByText('Umbrella: 70% rain at pick-up')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['observation', { fetchedAt: '2027-07-14T02:00:00+08:00' }],
+    [
+      'forecast',
+      {
+        dataSources: {
+          ...createSnapshot().dataSources,
+          forecast: createSource({ time: '2027-07-12T09:00:00+08:00' }),
+        },
+      },
+    ],
+  ])('gives no advice from an outdated %s', async (_source, snapshot) => {
+    await renderCampus('Campus', { snapshot });
+
+    expect(
+      screen.queryByText(/Short sleeves/, { includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   it('badges only the school inside a warning’s area', async () => {

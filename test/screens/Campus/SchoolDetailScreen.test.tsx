@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../support/interactions';
 import { HOUR_MS } from '../../../src/domain/taiwanTime';
 import { createFakeServices } from '../../support/fakeServices';
 import { createHours } from '../../support/snapshots';
 import { createWarning } from '../../support/warnings';
-import { pressControl, renderCampus } from './renderCampus';
+import { renderCampus } from './renderCampus';
 
 describe('School Detail', () => {
   it('suggests a warm jacket below 15 °C', async () => {
@@ -26,6 +27,25 @@ describe('School Detail', () => {
     expect(
       screen.getByLabelText('Umbrella, Heavy rain advisory'),
     ).toBeOnTheScreen();
+  });
+
+  it('suggests an umbrella for a storm between drop-off and pick-up', async () => {
+    const hourly = createHours();
+    hourly[4].rainChance = 90;
+
+    await renderCampus('SchoolDetail', { snapshot: { hourly } });
+
+    expect(
+      screen.getByLabelText('Umbrella, 90% rain during school hours'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not rule out an umbrella when the rain forecast is missing', async () => {
+    await renderCampus('SchoolDetail', {
+      snapshot: { rainChance: 10, hourly: createHours({ rainChance: null }) },
+    });
+
+    expect(screen.queryByText('No umbrella')).toBeNull();
   });
 
   it('gives hints for the next pick-up and drop-off', async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../support/interactions';
 import { createFakeServices } from '../../support/fakeServices';
 import { createSchools } from '../../support/schools';
-import { pressControl, renderCampus } from './renderCampus';
+import { renderCampus } from './renderCampus';
 
 const NANGAN_REGION = {
   lat: 26.141,
@@ -21,9 +22,7 @@ describe('School Search', () => {
     typeQuery('台北 龍安國民小學');
     await pressControl('Add Longan Elementary');
 
-    expect(campus.savedSchools).toMatchObject([
-      { school: { name: '龍安國小' } },
-    ]);
+    expect(campus.savedSchools).toMatchObject([{ name: '龍安國小' }]);
   });
 
   it('shows the limit message for a 21st school', async () => {

@@ -1,10 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../support/fakeServices';
-import {
-  flushUpdates,
-  loadOnboardedStores,
-  renderApp,
-} from '../../support/renderApp';
+import { loadOnboardedStores, renderApp } from '../../support/renderApp';
 import { LONGAN_SCHOOL, saveSchools } from '../../support/schools';
 import { createSnapshot } from '../../support/snapshots';
 
@@ -27,9 +22,4 @@ export async function renderCampus(
   await saveSchools(stores, schools);
   await renderApp(stores, route, { schoolId });
   return stores;
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { createSnapshot } from '../../support/snapshots';
+import { createHours, createSnapshot } from '../../support/snapshots';
 import {
   ZHONGZHENG_CODE,
   createCoastalSnapshot,
@@ -69,6 +69,30 @@ describe('the list', () => {
     expect(screen.getByLabelText('Low on Sun 24°')).toBeOnTheScreen();
   });
 
+  it('says when the cold starts if its lowest point comes later', async () => {
+    const hourly = createHours();
+    hourly[19].tempC = 15;
+    hourly[67].tempC = 11;
+    const farm = createSpotDraft({ type: 'land', speciesIds: ['milkfish'] });
+
+    await renderRoute('Fisheries', [farm], {
+      snapshot: createSnapshot({ hourly }),
+    });
+
+    expect(
+      screen.getByText('Cold forecast tonight, falling to 11° Fri night'),
+    ).toBeOnTheScreen();
+  });
+
+  it('labels a wave height that no buoy measured', async () => {
+    const snapshot = createCoastalSnapshot();
+    snapshot.dataSources.wave = snapshot.dataSources.marineForecast;
+
+    await renderRoute('Fisheries', [createSpotDraft()], { snapshot });
+
+    expect(screen.getByLabelText('Waves (est.) 0.9 m')).toBeOnTheScreen();
+  });
+
   it('opens a spot whose weather never loaded', async () => {
     const { services, stores } = await loadStoresWithSpots([createSpotDraft()]);
     services.api.isOffline = true;
@@ -82,11 +106,9 @@ describe('the list', () => {
   it('fetches only the mounted spots of a full list', async () => {
     const drafts = Array.from({ length: 20 }, (_, index) =>
       createSpotDraft({
-        position: {
-          lat: 24 + index / 100,
-          lon: 121.6,
-          townshipCode: ZHONGZHENG_CODE,
-        },
+        lat: 24 + index / 100,
+        lon: 121.6,
+        townshipCode: ZHONGZHENG_CODE,
       }),
     );
 

@@ -33,6 +33,20 @@ describe('waves', () => {
     expect(screen.getByText('Thu 06:00 · 1.7 m · 41 km/h')).toBeOnTheScreen();
   });
 
+  it('states the top of the wind line, which has no axis', async () => {
+    const { stores, spotId } = await loadStoresWithSpots([createSpotDraft()], {
+      snapshot: createCoastalSnapshot({
+        marineHourly: createMarineSteps({ 5: { windKph: 61 } }),
+      }),
+    });
+
+    await renderApp(stores, 'SpotDetail', { spotId });
+
+    expect(
+      screen.getByText('Wind up to 61 km/h', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('explains swell and says that the caution is not official', async () => {
     const marineHourly = createMarineSteps({
       0: { waveM: 1.6, wavePeriodS: 10 },

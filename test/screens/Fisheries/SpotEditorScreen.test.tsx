@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../support/interactions';
+import { pressTwice } from '../../support/pressTwice';
 import { flushUpdates, renderApp } from '../../support/renderApp';
 import { createSpotDraft, loadStoresWithSpots } from '../../support/spots';
 
@@ -41,10 +42,21 @@ describe('a new spot', () => {
       {
         name: 'Badouzi Fishing Port',
         type: 'port',
-        position: { lat: 25.1425, lon: 121.7905, townshipCode: '10017010' },
+        lat: 25.1425,
+        lon: 121.7905,
+        townshipCode: '10017010',
         speciesIds: ['hairtail'],
       },
     ]);
+  });
+
+  it('is saved once after a double tap', async () => {
+    const { stores } = await openNewSpot();
+    await pickBadouzi();
+
+    await pressTwice('Save spot');
+
+    expect(stores.spots.all).toHaveLength(1);
   });
 
   it('opens after it is saved', async () => {

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../support/interactions';
 import { createFakeServices } from '../../support/fakeServices';
 import {
   createDays,
   createSnapshot,
   createSource,
 } from '../../support/snapshots';
-import { press } from '../../support/tripActions';
 import { createStop, createStops, openTrip } from '../../support/trips';
 import { createWarning } from '../../support/warnings';
 
@@ -174,7 +174,7 @@ describe('Trip Detail', () => {
     expect(screen.getByText('No connection')).toBeVisible();
     services.api.isOffline = false;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('24–29°')).toBeVisible();
   });
@@ -204,7 +204,7 @@ describe('Trip Detail', () => {
 
 describe('the share card', () => {
   async function shareTrip({ share }) {
-    await press('Share trip');
+    await pressControl('Share trip');
     await waitFor(() => expect(share.openSheet).toHaveBeenCalled());
     return share.openSheet.mock.calls[0][0].imageUri;
   }
@@ -232,7 +232,9 @@ describe('the share card', () => {
       }),
     );
 
-    expect(await shareTrip(services)).toContain('75–84°|Rain 20% · Wind 3 m/s');
+    expect(await shareTrip(services)).toContain(
+      '75–84°|Rain 20% · Wind 3\u00A0m/s',
+    );
   });
 
   it('says that a stop has no forecast when none could be loaded', async () => {

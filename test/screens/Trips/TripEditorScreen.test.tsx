@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../support/interactions';
+import { pressTwice } from '../../support/pressTwice';
 import {
   addStop,
   enterText,
   openEditor,
-  press,
   searchPlace,
 } from '../../support/tripActions';
 import { createDraft, createStop, createStops } from '../../support/trips';
@@ -11,7 +12,7 @@ import { createDraft, createStop, createStops } from '../../support/trips';
 const ONE_STOP_TRIP = createDraft({ stops: [createStop()] });
 
 async function saveAndGetStops(stores) {
-  await press('Save trip');
+  await pressControl('Save trip');
   return stores.trips.all[0].stops;
 }
 
@@ -19,7 +20,7 @@ describe('Trip Editor', () => {
   it('asks for a name', async () => {
     await openEditor();
 
-    await press('Save trip');
+    await pressControl('Save trip');
 
     expect(screen.getByText('Give the trip a name.')).toBeVisible();
   });
@@ -28,23 +29,43 @@ describe('Trip Editor', () => {
     const { stores } = await openEditor();
     await enterText('Trip name', 'Long trip');
 
-    await press('Start, Thu 15 Jul');
-    await press('Fri 30 July');
-    await press('Next month');
-    await press('Mon 2 August');
-    await press('Save trip');
+    await pressControl('Start, Thu 15 Jul');
+    await pressControl('Fri 30 July');
+    await pressControl('Next month');
+    await pressControl('Mon 2 August');
+    await pressControl('Save trip');
 
     expect(stores.trips.all).toMatchObject([
       { startDate: '2027-07-30', endDate: '2027-08-02' },
     ]);
   });
 
+  it('saves one trip after a double tap', async () => {
+    const { stores } = await openEditor();
+    await enterText('Trip name', 'Summit day');
+
+    await pressTwice('Save trip');
+
+    expect(stores.trips.all).toHaveLength(1);
+  });
+
+  it('names an unnamed trip after its first stop', async () => {
+    const { stores } = await openEditor();
+
+    await addStop('中央尖山', /^Zhongyangjian/);
+    await pressControl('Save trip');
+
+    expect(stores.trips.all).toMatchObject([
+      { title: 'Zhongyangjian Mountain' },
+    ]);
+  });
+
   it('states the limit of 30 days', async () => {
     await openEditor();
 
-    await press('End, Thu 15 Jul');
-    await press('Next month');
-    await press('Sat 14 August');
+    await pressControl('End, Thu 15 Jul');
+    await pressControl('Next month');
+    await pressControl('Sat 14 August');
 
     expect(screen.getByText('A trip can last up to 30 days.')).toBeVisible();
   });
@@ -52,7 +73,7 @@ describe('Trip Editor', () => {
   it('states the limit of 30 stops', async () => {
     await openEditor(createDraft({ stops: createStops(30) }));
 
-    await press('Add a stop');
+    await pressControl('Add a stop');
 
     expect(
       screen.getByText('A trip can have up to 30 stops.'),
@@ -64,8 +85,8 @@ describe('Trip Editor', () => {
     await addStop('玉山', /^Yushan, Mountain/);
 
     await enterText('Stop name', 'Main Peak');
-    await press('Fri 16 Jul', 'radio');
-    await press('Set a time', 'radio');
+    await pressControl('Fri 16 Jul', 'radio');
+    await pressControl('Set a time', 'radio');
     await act(async () =>
       screen.getByTestId('time-picker').props.onChange('05:30'),
     );
@@ -88,9 +109,9 @@ describe('Trip Editor', () => {
       endDate: '2027-07-30',
     });
 
-    await press(/^Forest Park,/);
-    await press('Thu 15 Jul', 'radio');
-    await press('Thu 29 July');
+    await pressControl(/^Forest Park,/);
+    await pressControl('Thu 15 Jul', 'radio');
+    await pressControl('Thu 29 July');
 
     expect(await saveAndGetStops(stores)).toMatchObject([
       { date: '2027-07-29' },
@@ -102,8 +123,8 @@ describe('Trip Editor', () => {
       createDraft({ stops: [createStop({ time: '10:00' })] }),
     );
 
-    await press(/^Forest Park,/);
-    await press('All day', 'radio');
+    await pressControl(/^Forest Park,/);
+    await pressControl('All day', 'radio');
 
     expect(await saveAndGetStops(stores)).toMatchObject([{ time: null }]);
   });
@@ -111,10 +132,10 @@ describe('Trip Editor', () => {
   it('moves a stop to another place', async () => {
     const { stores } = await openEditor(ONE_STOP_TRIP);
 
-    await press(/^Forest Park,/);
-    await press('Change place');
+    await pressControl(/^Forest Park,/);
+    await pressControl('Change place');
     await searchPlace('玉山');
-    await press(/^Yushan, Mountain/);
+    await pressControl(/^Yushan, Mountain/);
 
     expect(await saveAndGetStops(stores)).toMatchObject([
       { id: 'stop', name: 'Yushan', lat: 23.47 },
@@ -124,10 +145,10 @@ describe('Trip Editor', () => {
   it("keeps a stop's name when its pin moves", async () => {
     const { stores } = await openEditor(ONE_STOP_TRIP);
 
-    await press(/^Forest Park,/);
-    await press('Change place');
+    await pressControl(/^Forest Park,/);
+    await pressControl('Change place');
     fireEvent(screen.getByTestId('map'), 'press', { lat: 25.02, lon: 121.55 });
-    await press('Use this place');
+    await pressControl('Use this place');
 
     expect(await saveAndGetStops(stores)).toMatchObject([
       { name: 'Forest Park', lat: 25.02 },
@@ -137,8 +158,8 @@ describe('Trip Editor', () => {
   it('sets no time when the time dialog is cancelled', async () => {
     const { stores } = await openEditor(ONE_STOP_TRIP);
 
-    await press(/^Forest Park,/);
-    await press('Set a time', 'radio');
+    await pressControl(/^Forest Park,/);
+    await pressControl('Set a time', 'radio');
     await act(async () => screen.getByTestId('time-picker').props.onClose());
 
     expect(await saveAndGetStops(stores)).toMatchObject([{ time: null }]);
@@ -151,9 +172,9 @@ describe('Trip Editor', () => {
     ];
     const { stores } = await openEditor(createDraft({ stops }));
 
-    await press('Start, Thu 15 Jul');
-    await press('Thu 22 July');
-    await press('Shift all stops together');
+    await pressControl('Start, Thu 15 Jul');
+    await pressControl('Thu 22 July');
+    await pressControl('Shift all stops together');
 
     expect(await saveAndGetStops(stores)).toMatchObject([
       { date: '2027-07-22' },
@@ -164,15 +185,15 @@ describe('Trip Editor', () => {
   it('removes a stop', async () => {
     const { stores } = await openEditor(createDraft({ stops: createStops(2) }));
 
-    await press(/^Stop 1,/);
-    await press('Remove stop');
+    await pressControl(/^Stop 1,/);
+    await pressControl('Remove stop');
 
     expect(await saveAndGetStops(stores)).toMatchObject([{ name: 'Stop 2' }]);
   });
 
   it("shows and clears the error of a stop's empty name", async () => {
     await openEditor(ONE_STOP_TRIP);
-    await press(/^Forest Park,/);
+    await pressControl(/^Forest Park,/);
 
     await enterText('Stop name', '');
     expect(screen.getByText('Give the stop a name.')).toBeVisible();
@@ -186,7 +207,7 @@ describe('Trip Editor', () => {
     await enterText('Trip name', 'Summit day');
     services.storage.isFull = true;
 
-    await press('Save trip');
+    await pressControl('Save trip');
 
     expect(screen.getByDisplayValue('Summit day')).toBeVisible();
   });
@@ -195,7 +216,7 @@ describe('Trip Editor', () => {
     await openEditor();
     await addStop('玉山', /^Yushan, Mountain/);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -203,7 +224,7 @@ describe('Trip Editor', () => {
   it('leaves at once without changes', async () => {
     await openEditor(ONE_STOP_TRIP);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Share trip' })).toBeVisible();
   });
@@ -211,9 +232,9 @@ describe('Trip Editor', () => {
   it('returns to the list, not the editor, from a new trip', async () => {
     await openEditor();
     await enterText('Trip name', 'Summit day');
-    await press('Save trip');
+    await pressControl('Save trip');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: /^Summit day/ })).toBeVisible();
   });
@@ -221,8 +242,8 @@ describe('Trip Editor', () => {
   it('keeps the trip when deletion is cancelled', async () => {
     const { stores } = await openEditor(ONE_STOP_TRIP);
 
-    await press('Delete trip');
-    await press('Cancel');
+    await pressControl('Delete trip');
+    await pressControl('Cancel');
 
     expect(stores.trips.all).toHaveLength(1);
   });
@@ -233,8 +254,8 @@ describe('shortening a trip past a stop', () => {
     const context = await openEditor(
       createDraft({ stops: [createStop({ date: '2027-07-17' })] }),
     );
-    await press('End, Sat 17 Jul');
-    await press('Fri 16 July');
+    await pressControl('End, Sat 17 Jul');
+    await pressControl('Fri 16 July');
     return context;
   }
 
@@ -249,7 +270,7 @@ describe('shortening a trip past a stop', () => {
   it('is not saved', async () => {
     const { stores } = await shortenTrip();
 
-    await press('Save trip');
+    await pressControl('Save trip');
 
     expect(stores.trips.all).toMatchObject([
       { endDate: '2027-07-17', stops: [{ date: '2027-07-17' }] },
@@ -259,7 +280,7 @@ describe('shortening a trip past a stop', () => {
   it('can move the stop to the new last day', async () => {
     const { stores } = await shortenTrip();
 
-    await press('Move to the nearest trip day');
+    await pressControl('Move to the nearest trip day');
 
     expect(
       screen.getByRole('button', { name: /^Forest Park, Fri 16 Jul/ }),

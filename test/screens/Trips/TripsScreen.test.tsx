@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../support/interactions';
 import { createFakeServices } from '../../support/fakeServices';
 import { loadOnboardedStores, renderApp } from '../../support/renderApp';
-import { openTrips, press } from '../../support/tripActions';
+import { openTrips } from '../../support/tripActions';
 import { createDraft, createStop, createStops } from '../../support/trips';
 import { createWarning } from '../../support/warnings';
 
@@ -42,7 +43,7 @@ describe('Trips', () => {
   it('shows the limit message instead of the editor at 20 trips', async () => {
     await openTrips(Array(20).fill(createDraft()));
 
-    await press('Add a trip');
+    await pressControl('Add a trip');
 
     expect(
       screen.getByText(
@@ -62,6 +63,31 @@ describe('Trips', () => {
       .map(({ query }) => query.lat);
 
     expect(latitudes.filter((lat) => lat < 25)).toEqual([24]);
+  });
+
+  it('fetches only the first trips of 20', async () => {
+    const stops = createStops(20);
+
+    const { services } = await openTrips(
+      stops.map((stop) => createDraft({ stops: [stop] })),
+    );
+
+    expect(
+      services.api
+        .getRequests('/weather')
+        .filter(({ query }) => query.lat < 25),
+    ).toHaveLength(5);
+  });
+
+  it('says that warnings cannot notify when notifications are blocked', async () => {
+    const services = createFakeServices();
+    services.notifications.permission = 'blocked';
+
+    await openTrips([TODAY_TRIP], services);
+
+    expect(
+      screen.getByRole('button', { name: 'Open system settings' }),
+    ).toBeVisible();
   });
 
   it('names the stop that is under a warning', async () => {
@@ -92,6 +118,16 @@ describe("Home's Travel tile", () => {
     expect(
       screen.getByRole('button', { name: /Summer trip.*Heavy rain advisory/s }),
     ).toBeVisible();
+  });
+
+  it('names a later trip that is under a warning', async () => {
+    const stores = await loadOnboardedStores(createWarnedServices());
+    await stores.trips.saveTrip(createDraft({ startDate: '2027-07-10' }));
+    await stores.trips.saveTrip({ ...TODAY_TRIP, title: 'Picnic' });
+
+    await renderApp(stores);
+
+    expect(screen.getByText('Picnic Heavy rain advisory')).toBeVisible();
   });
 
   it('invites a new trip when all are past', async () => {

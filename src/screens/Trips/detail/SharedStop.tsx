@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconBadge } from '../../../components/Icon';
 import { Pill } from '../../../components/Note';
+import { WeatherSummary } from '../../../components/weather/WeatherSummary';
 import { getCloudCover, getNightSky } from '../../../domain/stargazing';
 import {
   getStopForecast,
@@ -24,7 +25,6 @@ import {
 import { SPACE } from '../../../theme/metrics';
 import { ACTIVITY_ICONS } from '../activityIcons';
 import { useTripFormatter } from '../useTripFormatter';
-import { WeatherSummary } from '../WeatherSummary';
 
 /** One stop of the shared image. It uses no relative time, because the image is read later. */
 export const SharedStop = observer(function SharedStop({

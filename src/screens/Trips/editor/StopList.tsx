@@ -25,7 +25,7 @@ import { StopEditor } from './StopEditor';
 export function StopList({
   onStopAdded,
 }: {
-  onStopAdded: () => void;
+  onStopAdded: (stop: TripStop) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const { toasts } = useStores();
@@ -70,7 +70,7 @@ export function StopList({
     const stop = createStop(nanoid(), place, getValues());
     setStops([...stops, stop]);
     setExpandedStopId(stop.id);
-    onStopAdded();
+    onStopAdded(stop);
   }
 
   return (

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StackActions, type NavigationAction } from '@react-navigation/native';
+import { nanoid } from 'nanoid/non-secure';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   FormProvider,
   useController,
@@ -8,17 +10,23 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DeleteButton } from '../../../components/DeleteControls';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
-import { tripDraftSchema, type TripDraft } from '../../../domain/trip';
+import { truncateName } from '../../../domain/nameSchema';
+import {
+  TRIP_LIMITS,
+  tripDraftSchema,
+  type TripDraft,
+  type TripStop,
+} from '../../../domain/trip';
 import { createTripDraft } from '../../../domain/tripDraft';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { useStores } from '../../../hooks/useStores';
 import type { ScreenProps } from '../../../navigation/routes';
-import { DeleteTripDialog } from '../DeleteTripDialog';
 import { ActivityField } from './ActivityField';
 import { DateFields } from './DateFields';
 import { StopList } from './StopList';
@@ -27,10 +35,7 @@ import { useErrorText } from './useErrorText';
 // A new stop's card is laid out a few frames after it mounts.
 const SCROLL_DELAY_MS = 100;
 
-type Outcome = { kind: 'saved'; tripId: string } | { kind: 'deleted' };
-
 export function TripEditorScreen({
-  navigation,
   route,
 }: ScreenProps<'TripEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -38,11 +43,10 @@ export function TripEditorScreen({
   const getErrorText = useErrorText();
   const animated = !useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const [trip] = useState(() =>
-    route.params.tripId ? trips.getTrip(route.params.tripId) : null,
-  );
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  // A new trip gets its id here, so that a double tap on Save cannot add it twice.
+  const [tripId] = useState(() => route.params.tripId ?? nanoid());
+  const [trip] = useState(() => trips.getTrip(tripId));
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const form = useForm<TripDraft>({
     resolver: zodResolver(tripDraftSchema),
     defaultValues: trip ?? createTripDraft(clock.getTime()),
@@ -52,20 +56,10 @@ export function TripEditorScreen({
   const title = useController({ control, name: 'title' }).field;
   const activity = useController({ control, name: 'activity' }).field;
 
-  // Leaving waits for a render in which the guard is off.
-  useEffect(() => {
-    if (outcome?.kind === 'saved') {
-      // Returns to the trip's screen, or replaces the editor with it for a new trip.
-      navigation.popTo('TripDetail', { tripId: outcome.tripId });
-    } else if (outcome?.kind === 'deleted') {
-      navigation.popTo('Trips');
-    }
-  }, [outcome, navigation]);
-
   async function saveTrip(draft: TripDraft): Promise<void> {
-    const tripId = await trips.saveTrip(draft, trip?.id);
-    if (tripId) {
-      setOutcome({ kind: 'saved', tripId });
+    if (await trips.saveTrip(draft, tripId)) {
+      // Returns to the trip's screen, or replaces the editor with it for a new trip.
+      setExitAction(StackActions.popTo('TripDetail', { tripId }));
     }
   }
 
@@ -76,7 +70,10 @@ export function TripEditorScreen({
     }
   }
 
-  function scrollToLastStop(): void {
+  function handleStopAdded({ name }: TripStop): void {
+    if (title.value.trim() === '') {
+      title.onChange(truncateName(name, TRIP_LIMITS.maxTitleLength));
+    }
     setTimeout(
       () => scrollRef.current?.scrollToEnd({ animated }),
       SCROLL_DELAY_MS,
@@ -90,17 +87,18 @@ export function TripEditorScreen({
         scrollRef={scrollRef}
         actions={
           trip && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('trips.delete.action')}
-              onPress={() => setIsConfirmingDeletion(true)}
+            <DeleteButton
+              feature="trips"
+              name={trip.title}
+              deleteRecord={() => trips.deleteTrip(tripId)}
+              onDeleted={() => setExitAction(StackActions.popTo('Trips'))}
             />
           )
         }
         footer={
           <Button
             label={t('trips.editor.save')}
-            isBusy={formState.isSubmitting || outcome !== null}
+            isBusy={formState.isSubmitting || exitAction !== null}
             onPress={() => form.handleSubmit(saveTrip, showErrors)()}
           />
         }
@@ -118,17 +116,12 @@ export function TripEditorScreen({
         <Card>
           <ActivityField value={activity.value} onChange={activity.onChange} />
         </Card>
-        <StopList onStopAdded={scrollToLastStop} />
+        <StopList onStopAdded={handleStopAdded} />
       </Screen>
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !outcome} />
-      {trip && (
-        <DeleteTripDialog
-          trip={trip}
-          isVisible={isConfirmingDeletion}
-          onClose={() => setIsConfirmingDeletion(false)}
-          onDeleted={() => setOutcome({ kind: 'deleted' })}
-        />
-      )}
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty}
+        exitAction={exitAction}
+      />
     </FormProvider>
   );
 }
