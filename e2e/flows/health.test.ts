@@ -36,7 +36,7 @@ testFlow(
     await launchOnboardedApp(page);
     await navigate(page, 'MedicalMap');
     const title = await page
-      .getByRole('heading', { name: /within 5 km/ })
+      .getByRole('heading', { name: /within 5\skm/ })
       .boundingBox();
     assert.ok(title);
 

@@ -10,7 +10,7 @@ import {
 } from '../support/preview';
 import type { Scene } from '../support/scene';
 
-const RESULTS_TITLE = /\d within 5 km/;
+const RESULTS_TITLE = /\d within 5\skm/;
 
 async function openMap(
   page: Page,

@@ -40,6 +40,18 @@ export function parseWarnings(items: readonly unknown[]): Warning[] {
   return items.flatMap((item) => warningSchema.safeParse(item).data ?? []);
 }
 
+/** The kinds of the items that `parseWarnings` skips. */
+export function listUnreadableKinds(
+  items: readonly { kind: string }[],
+): WarningKind[] {
+  const invalidItems = items.filter(
+    (item) => !warningSchema.safeParse(item).success,
+  );
+  return WARNING_KINDS.filter((kind) =>
+    invalidItems.some((item) => item.kind === kind),
+  );
+}
+
 /** Null for any message that is not an update. */
 export function parseUpdateMessage(message: unknown): WarningUpdate | null {
   const update = updateMessageSchema.safeParse(message).data;

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { addOpacity } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
@@ -32,6 +33,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { text, background } = {
     primary: { text: colors.onAccent, background: colors.accent },
     secondary: {
@@ -52,7 +54,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={text} />
       ) : (
-        icon && <Icon name={icon} size={20} color={text} />
+        icon && !isCompact && <Icon name={icon} size={20} color={text} />
       )}
       <AppText
         variant="strong"

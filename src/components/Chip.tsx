@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -93,7 +93,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACE.sm,
     borderWidth: 1,
-    borderRadius: RADIUS.pill,
+    // A pill on one line of any text size, without cutting the corners of two lines.
+    borderRadius: 30,
   },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },

@@ -93,6 +93,18 @@ export function listUpcomingRisks(
   return sortByUrgency(worstRisks.filter(({ level }) => level !== 'low'));
 }
 
+/** How many values for today and tomorrow exist. Only `complete` justifies "low risk". */
+export function getOutlookCoverage(
+  outlook: readonly ConcernOutlook[],
+): 'complete' | 'partial' | 'none' {
+  if (outlook.every(({ days }) => days[0]?.risk && days[1]?.risk)) {
+    return 'complete';
+  }
+  return outlook.some(({ current, days }) => current ?? days[0]?.risk)
+    ? 'partial'
+    : 'none';
+}
+
 function listPeriodRisks(
   { concern, current, days }: ConcernOutlook,
   now: number,
@@ -136,29 +148,11 @@ function getCurrentValue(
     case 'air':
       return weather.aqi;
     case 'swing':
-      return getForecastValue(concern, weather, today);
+      return getDayValue(concern, weather, today);
   }
 }
 
-/** An observation beyond the forecast counts, so a day is never milder than its "now". */
 function getDayValue(
-  concern: HealthConcern,
-  weather: WeatherSnapshot,
-  date: string,
-): number | null {
-  const forecastValue = getForecastValue(concern, weather, date);
-  const observedValue =
-    getTaiwanDate(weather.fetchedAt) === date
-      ? getCurrentValue(concern, weather, date)
-      : null;
-  if (forecastValue === null || observedValue === null) {
-    return forecastValue;
-  }
-  const selectWorse = concern === 'cold' ? Math.min : Math.max;
-  return selectWorse(forecastValue, observedValue);
-}
-
-function getForecastValue(
   concern: HealthConcern,
   weather: WeatherSnapshot,
   date: string,

@@ -15,6 +15,8 @@ import {
 import type { Condition, DataSource } from '../domain/weather';
 
 export const MISSING_VALUE = '—';
+/** Keeps a number and its unit on one line. */
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Rounds to at most `decimalCount` decimals, with a real minus sign and thousands separators. */
 export function formatNumber(value: number | null, decimalCount = 0): string {
@@ -42,14 +44,14 @@ export function formatPercent(value: number | null): string {
 export function formatMeters(valueM: number | null, decimalCount = 0): string {
   return valueM === null
     ? MISSING_VALUE
-    : `${formatNumber(valueM, decimalCount)} m`;
+    : `${formatNumber(valueM, decimalCount)}${NO_BREAK_SPACE}m`;
 }
 
 export function formatDistance(distanceKm: number): string {
   const roundedM = Math.round(distanceKm * 100) * 10;
   return roundedM < 1000
     ? formatMeters(roundedM)
-    : `${formatNumber(distanceKm, distanceKm < 10 ? 1 : 0)} km`;
+    : `${formatNumber(distanceKm, distanceKm < 10 ? 1 : 0)}${NO_BREAK_SPACE}km`;
 }
 
 export function formatTime(instant: Instant): string {
@@ -107,7 +109,7 @@ export function createFormatter(
   function formatWind(windKph: number | null, isLowerBound = false): string {
     return windKph === null
       ? MISSING_VALUE
-      : `${formatWindValue(windKph, isLowerBound)} ${windUnitLabel}`;
+      : `${formatWindValue(windKph, isLowerBound)}${NO_BREAK_SPACE}${windUnitLabel}`;
   }
 
   function formatCondition(condition: Condition | null): string | null {

@@ -13,7 +13,7 @@ import type {
   NotificationService,
   WarningNotification,
 } from '../services/notifications';
-import { notificationPermission } from './permissions';
+import { createNotificationPermission } from './permissions';
 
 const ICON_COLOR = '#1B6A8F';
 
@@ -120,7 +120,7 @@ export function createNotificationService(): NotificationService {
   notifee.onBackgroundEvent(handleEvent);
 
   return {
-    ...notificationPermission,
+    ...createNotificationPermission(),
     display: displayWarning,
     cancel: cancelWarning,
     onPress(handler) {

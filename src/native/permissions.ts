@@ -46,13 +46,20 @@ export const locationPermission: Permission = {
   },
 };
 
-export const notificationPermission: Permission = {
-  async getPermission() {
-    const { status } = await checkNotifications();
-    return STATUS_BY_SYSTEM_STATUS[status];
-  },
-  async requestPermission() {
-    const { status } = await requestNotifications(['alert', 'sound']);
-    return STATUS_BY_SYSTEM_STATUS[status];
-  },
-};
+export function createNotificationPermission(): Permission {
+  // Android's request pauses the app, and the check on resume would hide that it was blocked.
+  let wasRequestBlocked = false;
+  return {
+    async getPermission() {
+      const { status } = await checkNotifications();
+      return status === 'denied' && wasRequestBlocked
+        ? 'blocked'
+        : STATUS_BY_SYSTEM_STATUS[status];
+    },
+    async requestPermission() {
+      const { status } = await requestNotifications(['alert', 'sound']);
+      wasRequestBlocked = status === 'blocked';
+      return STATUS_BY_SYSTEM_STATUS[status];
+    },
+  };
+}

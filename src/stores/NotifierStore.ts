@@ -1,4 +1,4 @@
-import { makeObservable, observable, runInAction } from 'mobx';
+import { makeObservable, observable, reaction, runInAction } from 'mobx';
 import { parseUpdateMessage, tokenMessageSchema } from '../api/warningSchemas';
 import { MINUTE_MS } from '../domain/taiwanTime';
 import {
@@ -45,7 +45,7 @@ export class NotifierStore {
   }
 
   start(): Unsubscribe {
-    const { services, warnings } = this.root;
+    const { services, settings, warnings } = this.root;
     const connectAndRefresh = (): void => {
       void this.connect();
       void warnings.refresh();
@@ -55,6 +55,14 @@ export class NotifierStore {
       services.push.onMessage((message) => this.handleMessage(message)),
       services.device.onResume(connectAndRefresh),
       services.device.onReconnect(connectAndRefresh),
+      reaction(
+        () => [
+          this.root.watchedPlaces,
+          settings.current.notifyTypes,
+          this.permission,
+        ],
+        () => warnings.redeliver(),
+      ),
     ];
     connectAndRefresh();
     return () => {
@@ -97,11 +105,14 @@ export class NotifierStore {
         cancelledIds.some((id) => belongsToEpisode(id, episodeId)) &&
         !active.some((warning) => warning.episodeId === episodeId),
     );
-    await Promise.allSettled(
-      endedDeliveries.map(({ warningId }) =>
-        this.root.services.notifications.cancel(warningId),
-      ),
-    );
+    await this.cancelNotifications(endedDeliveries);
+  }
+
+  async cancelNotifications(deliveries = this.deliveries): Promise<void> {
+    // One at a time: Android's group summary goes only with the last of its group.
+    for (const { warningId } of deliveries) {
+      await this.root.services.notifications.cancel(warningId).catch(() => {});
+    }
   }
 
   private async deliverWarning(warning: Warning): Promise<void> {

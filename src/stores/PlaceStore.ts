@@ -31,6 +31,7 @@ export class PlaceStore {
   }
 
   load(): Promise<void> {
+    this.setDeviceLocation(null);
     return this.collection.load();
   }
 
@@ -43,9 +44,7 @@ export class PlaceStore {
     const location = await this.readDeviceLocation(shouldPrompt).catch(
       (): DeviceLocation => ({ status: 'unavailable' }),
     );
-    runInAction(() => {
-      this.deviceLocation = location;
-    });
+    this.setDeviceLocation(location);
     return location;
   }
 
@@ -74,6 +73,12 @@ export class PlaceStore {
       lat,
       lon,
       townshipCode: code,
+    });
+  }
+
+  private setDeviceLocation(location: DeviceLocation | null): void {
+    runInAction(() => {
+      this.deviceLocation = location;
     });
   }
 

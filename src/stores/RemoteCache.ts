@@ -45,6 +45,8 @@ export class RemoteCache<Data> {
   private readonly watches = new Set<{ key: string }>();
   private readonly repository: Repository<CacheEntry<Data>>;
   private hasReportedWriteFailure = false;
+  /** Counts calls of `clearMemory`, so that the reply to an earlier request is dropped. */
+  private generation = 0;
 
   constructor(
     private readonly root: RootStore,
@@ -102,6 +104,8 @@ export class RemoteCache<Data> {
   }
 
   clearMemory(): void {
+    this.generation += 1;
+    this.requests.clear();
     runInAction(() => this.states.clear());
   }
 
@@ -118,8 +122,12 @@ export class RemoteCache<Data> {
     if (this.getState(key).status === 'failed') {
       this.setState(key, LOADING);
     }
+    const { generation } = this;
     try {
       const data = this.options.schema.parse(await this.options.fetchData(key));
+      if (generation !== this.generation) {
+        return;
+      }
       const entry = { data, receivedAt: this.root.clock.getTime() };
       this.setState(key, { status: 'ready', ...entry });
       await this.storeEntry(key, entry);

@@ -116,6 +116,7 @@ export class RootStore {
       return;
     }
     this.remoteCaches.forEach((cache) => cache.clearMemory());
+    void this.notifier.cancelNotifications();
     // Leaving `ready` stops and restarts everything that `start` began.
     this.setStatus('loading');
     this.loading = null;

@@ -8,9 +8,11 @@ import {
 } from 'mobx';
 import {
   OVERDUE_KINDS_HEADER,
+  listUnreadableKinds,
   parseOverdueKinds,
   parseWarnings,
 } from '../api/warningSchemas';
+import { MINUTE_MS } from '../domain/taiwanTime';
 import {
   applyUpdate,
   isActive,
@@ -30,8 +32,12 @@ import type { Repository } from '../storage/repository';
 import type { RootStore } from './RootStore';
 
 const RECORD_ID = 'current';
+/** Over two poll intervals, so a check is this old only after the app was suspended. */
+const MAX_CHECK_AGE_MS = 5 * MINUTE_MS;
+/** Above the request timeout, so only a reply that waited in a suspended app is this old. */
+const MAX_RESPONSE_AGE_MS = MINUTE_MS / 2;
 
-/** The outcome of the latest request since launch. Only `checked` justifies "no warnings". */
+/** The outcome of the latest request, if it is recent. Only `checked` justifies "no warnings". */
 export type WarningCheck =
   | { status: 'checking' | 'checked' | 'failed' }
   | { status: 'incomplete'; overdueKinds: WarningKind[] };
@@ -59,11 +65,12 @@ export class WarningStore {
       root.services.storage,
       WARNINGS_FORMAT,
     );
-    makeObservable<this, 'warnings' | 'check'>(this, {
+    makeObservable<this, 'warnings' | 'check' | 'isCheckOutdated'>(this, {
       checkedAt: observable,
       warnings: observableRef,
       check: observableRef,
       active: computed,
+      isCheckOutdated: computed,
     });
   }
 
@@ -80,6 +87,9 @@ export class WarningStore {
   }
 
   getCheck(kinds: readonly WarningKind[] = WARNING_KINDS): WarningCheck {
+    if (this.check.status !== 'failed' && this.isCheckOutdated) {
+      return { status: 'checking' };
+    }
     if (this.check.status !== 'incomplete') {
       return this.check;
     }
@@ -114,23 +124,54 @@ export class WarningStore {
         return;
       }
       const warnings = laterUpdates.reduce(applyUpdate, response.warnings);
-      await this.processWarnings({ warnings, cancelledIds: [] }, () => {
+      await this.processWarnings(() => {
+        const cancelledIds = this.active
+          .map(({ id }) => id)
+          .filter((id) => !warnings.some((warning) => warning.id === id));
         this.warnings = warnings;
         this.check = createCheck(response.overdueKinds);
-        this.checkedAt = this.root.clock.getTime();
+        this.checkedAt = this.root.clock.now;
+        return { warnings, cancelledIds };
       });
     });
   }
 
   receiveUpdate(update: WarningUpdate): Promise<void> {
     this.updatesSinceRequest?.push(update);
-    return this.processWarnings(update, () => {
+    return this.processWarnings(() => {
       this.warnings = applyUpdate(this.warnings, update);
+      return update;
     });
   }
 
+  /** Matches the warnings against the saved places again, unless they may have been lifted. */
+  async redeliver(): Promise<void> {
+    const { status } = this.getCheck();
+    if (status === 'checked' || status === 'incomplete') {
+      await this.processMutex.runExclusive(() =>
+        this.root.notifier.deliverUpdate({
+          warnings: this.active,
+          cancelledIds: [],
+        }),
+      );
+    }
+  }
+
+  private get isCheckOutdated(): boolean {
+    return (
+      this.checkedAt === null ||
+      this.root.clock.now - this.checkedAt > MAX_CHECK_AGE_MS
+    );
+  }
+
   private async fetchWarnings(): Promise<WarningListResponse> {
-    const { body, headers } = await this.root.services.api.get('/warnings', {});
+    const { api, device } = this.root.services;
+    const requestedAt = device.getTime();
+    const { body, headers } = await api.get('/warnings', {});
+    const ageMs = device.getTime() - requestedAt;
+    if (ageMs > MAX_RESPONSE_AGE_MS) {
+      throw new Error(`Response of /warnings is outdated: ageMs=${ageMs}`);
+    }
     const warnings = parseWarnings(body);
     const serverTime = Date.parse(headers.date ?? '');
     if (!Number.isNaN(serverTime)) {
@@ -138,18 +179,20 @@ export class WarningStore {
     }
     return {
       warnings,
-      overdueKinds: parseOverdueKinds(headers[OVERDUE_KINDS_HEADER]),
+      overdueKinds: [
+        ...new Set([
+          ...parseOverdueKinds(headers[OVERDUE_KINDS_HEADER]),
+          ...listUnreadableKinds(body),
+        ]),
+      ],
     };
   }
 
   /** The one path from any source to a notification, so that no two deliveries interleave. */
-  private processWarnings(
-    update: WarningUpdate,
-    changeState: () => void,
-  ): Promise<void> {
+  private processWarnings(changeState: () => WarningUpdate): Promise<void> {
     return this.processMutex.runExclusive(async () => {
       this.root.clock.tick();
-      runInAction(changeState);
+      const update = runInAction(changeState);
       const { warnings, checkedAt } = this;
       // A full device must not prevent a notification, and the next change saves again.
       await this.repository

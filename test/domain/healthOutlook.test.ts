@@ -150,7 +150,9 @@ describe('listUpcomingRisks', () => {
   });
 
   it("keeps today's cold in the evening", () => {
-    const weather = buildWeather({}, [{ minTempC: 9, maxTempC: 12 }]);
+    const weather = buildWeather({ tempC: 12 }, [
+      { minTempC: 9, maxTempC: 12 },
+    ]);
 
     expect(listRisks(weather, EVENING)).toEqual(['cold today']);
   });

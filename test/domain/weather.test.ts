@@ -1,9 +1,11 @@
 import {
+  findDay,
   findStepAt,
   getStepsFrom,
+  getUpcomingDays,
   isSnapshotStale,
 } from '../../src/domain/weather';
-import { createSnapshot } from '../support/snapshots';
+import { NOW, createDays, createSnapshot } from '../support/snapshots';
 
 const toIso = (time) => `2027-07-14T${time}:00+08:00`;
 const toTime = (time) => Date.parse(toIso(time));
@@ -31,4 +33,26 @@ it.each([
   ['15:36', true],
 ])('at %s, says that a snapshot of 09:35 is stale: %s', (time, expected) => {
   expect(isSnapshotStale(createSnapshot(), toTime(time))).toBe(expected);
+});
+
+describe('an observation beyond the forecast of 24 to 29 °C', () => {
+  it("raises today's high, and no other", () => {
+    const days = getUpcomingDays(createSnapshot({ tempC: 31 }), NOW);
+
+    expect(days.slice(0, 2).map((day) => day.maxTempC)).toEqual([31, 29]);
+  });
+
+  it("lowers today's low", () => {
+    const day = findDay(createSnapshot({ tempC: 22 }), '2027-07-14');
+
+    expect(day.minTempC).toBe(22);
+  });
+
+  it('does not replace a missing forecast', () => {
+    const daily = createDays({ maxTempC: null });
+
+    const day = findDay(createSnapshot({ tempC: 31, daily }), '2027-07-14');
+
+    expect(day.maxTempC).toBeNull();
+  });
 });

@@ -40,7 +40,7 @@ it.each([
 });
 
 it('marks a wind that is only a lower bound', () => {
-  expect(getFormatter().formatWind(39.6, true)).toBe('40+ km/h');
+  expect(getFormatter().formatWind(39.6, true)).toBe('40+\u00A0km/h');
 });
 
 it.each([
@@ -52,9 +52,9 @@ it.each([
 });
 
 it.each([
-  [0.347, '350 m'],
-  [0.998, '1 km'],
-  [12.4, '12 km'],
+  [0.347, '350\u00A0m'],
+  [0.998, '1\u00A0km'],
+  [12.4, '12\u00A0km'],
 ])('shows %d km as %s', (distanceKm, expected) => {
   expect(formatDistance(distanceKm)).toBe(expected);
 });

@@ -6,8 +6,8 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 import {
+  createNotificationPermission,
   locationPermission,
-  notificationPermission,
 } from '../../src/native/permissions';
 import { setPlatform } from './setPlatform';
 
@@ -72,6 +72,31 @@ describe('location', () => {
 });
 
 describe('notifications', () => {
+  let notificationPermission;
+
+  beforeEach(() => {
+    notificationPermission = createNotificationPermission();
+  });
+
+  it.each([
+    ['denied', 'blocked'],
+    ['granted', 'granted'],
+  ] as const)(
+    "after a blocked request, reports Android's check of %s as %s",
+    async (status, expected) => {
+      jest
+        .mocked(requestNotifications)
+        .mockResolvedValue({ status: 'blocked', settings: {} });
+      jest
+        .mocked(checkNotifications)
+        .mockResolvedValue({ status, settings: {} });
+
+      await notificationPermission.requestPermission();
+
+      expect(await notificationPermission.getPermission()).toBe(expected);
+    },
+  );
+
   it('is requestable before the first prompt', async () => {
     jest
       .mocked(checkNotifications)

@@ -35,6 +35,22 @@ it('attaches the captured image', async () => {
   });
 });
 
+it.each([
+  [800, false],
+  [5000, true],
+])(
+  'for a card %d points tall, sets useRenderInContext to %s',
+  async (height, useRenderInContext) => {
+    const view = { getBoundingClientRect: () => ({ height }) };
+
+    await shareService.captureImage({ current: view });
+
+    expect(jest.mocked(captureRef).mock.lastCall[1]).toMatchObject({
+      useRenderInContext,
+    });
+  },
+);
+
 it('resolves when the sheet is dismissed', async () => {
   openShareSheet.mockImplementation(async ({ failOnCancel = true }) => {
     if (failOnCancel) {

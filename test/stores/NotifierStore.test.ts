@@ -114,6 +114,54 @@ describe('matching', () => {
   });
 });
 
+describe('a warning already in force', () => {
+  const BANQIAO_SCHOOL = {
+    ...LONGAN_SCHOOL,
+    id: 'banqiao',
+    townshipCode: BANQIAO_CODE,
+  };
+  const BANQIAO_RAIN = createWarning({ townshipCodes: [BANQIAO_CODE] });
+
+  it('notifies as soon as a place in its area is saved', async () => {
+    await pushWarnings([BANQIAO_RAIN]);
+
+    await stores.campus.addSchool(BANQIAO_SCHOOL);
+    await flushPromises();
+
+    expect(listDisplayedIds()).toEqual([BANQIAO_RAIN.id]);
+  });
+
+  it('stays silent for a new place while it cannot be confirmed', async () => {
+    await pushWarnings([BANQIAO_RAIN]);
+    services.api.isOffline = true;
+    await stores.warnings.refresh();
+
+    await stores.campus.addSchool(BANQIAO_SCHOOL);
+    await flushPromises();
+
+    expect(listDisplayedIds()).toEqual([]);
+  });
+
+  it('notifies as soon as its kind is enabled', async () => {
+    await stores.settings.setNotifyType('heavy_rain', false);
+    await pushWarnings([ADVISORY]);
+
+    await stores.settings.setNotifyType('heavy_rain', true);
+    await flushPromises();
+
+    expect(listDisplayedIds()).toEqual([ADVISORY.id]);
+  });
+
+  it('does not notify again in another language', async () => {
+    await pushWarnings([ADVISORY]);
+
+    await stores.settings.update({ language: 'zh-TW' });
+    await flushPromises();
+
+    expect(listDisplayedIds()).toEqual([ADVISORY.id]);
+  });
+});
+
 describe('episodes', () => {
   it('notifies once for one id by socket and poll at once, then after a restart', async () => {
     services.api.respond('/warnings', [ADVISORY]);
@@ -165,6 +213,23 @@ describe('episodes', () => {
     await pushWarnings([], [ADVISORY.id]);
 
     expect(services.notifications.cancel.mock.calls).toEqual([[ADVISORY.id]]);
+  });
+
+  it('removes the notification of a warning lifted while the app was closed', async () => {
+    await pushWarnings([ADVISORY]);
+
+    await (await loadStores(services)).notifier.syncInBackground();
+
+    expect(services.notifications.cancel.mock.calls).toEqual([[ADVISORY.id]]);
+  });
+
+  it('keeps the notification of a warning that ran until its end time', async () => {
+    await pushWarnings([ADVISORY]);
+    services.device.time = Date.parse(getTimeAfterHours(7));
+
+    await stores.warnings.refresh();
+
+    expect(services.notifications.cancel).not.toHaveBeenCalled();
   });
 
   it('notifies again for a new episode', async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '../../src/domain/taiwanTime';
 import { createFakeServices } from '../support/fakeServices';
 import { loadStores } from '../support/renderApp';
 import { NOW } from '../support/snapshots';
@@ -9,7 +10,6 @@ import {
 
 const RAIN = createWarning();
 const TYPHOON = createWarning({ kind: 'typhoon', severity: 'warning' });
-const DAY_MS = 86_400_000;
 
 let services;
 
@@ -124,4 +124,39 @@ it.each([
   );
 
   expect(warnings.active).toHaveLength(expectedCount);
+});
+
+it('is checking again once the last check is over five minutes old', async () => {
+  const stores = await loadStores(services);
+  await stores.warnings.refresh();
+
+  services.device.time += 5 * MINUTE_MS + 1;
+  stores.clock.tick();
+
+  expect(stores.warnings.getCheck()).toEqual({ status: 'checking' });
+});
+
+it('reports the kind of an unreadable warning as not checked', async () => {
+  const warnings = await refreshWith([createWarning({ expiresAt: 'soon' })]);
+
+  expect(warnings.getCheck()).toEqual({
+    status: 'incomplete',
+    overdueKinds: ['heavy_rain'],
+  });
+});
+
+it('does not set the clock from a reply that waited while the app was suspended', async () => {
+  const stores = await loadStores(services);
+  services.api.respond(
+    '/warnings',
+    () => {
+      services.device.time += DAY_MS;
+      return [RAIN];
+    },
+    { date: new Date(NOW).toUTCString() },
+  );
+
+  await stores.warnings.refresh();
+
+  expect(stores.clock.getTime()).toBe(NOW + DAY_MS);
 });

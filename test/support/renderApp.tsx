@@ -4,6 +4,7 @@ import { getTownship } from '../../src/domain/townships';
 import { navigationRef } from '../../src/navigation/Stack';
 import { RootStore } from '../../src/stores/RootStore';
 import { createFakeServices } from './fakeServices';
+import { flushPromises } from './warnings';
 
 export const DAAN_CODE = '63000030';
 
@@ -29,11 +30,15 @@ export async function loadOnboardedStores(services = createFakeServices()) {
 
 /** Lets pending promises, and the renders that they cause, finish. */
 export async function flushUpdates() {
-  await act(() => new Promise((resolve) => setImmediate(resolve)));
+  await act(flushPromises);
 }
 
 /** Renders the whole app, and opens `route` above Home if given. */
 export async function renderApp(stores, route?, params?) {
+  // A real timer of a list or an animation can fire outside `act`. `findBy` and `waitFor` advance these.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   render(<App stores={stores} initialMetrics={PHONE_METRICS} />);
   await flushUpdates();
   if (route) {

@@ -6,7 +6,7 @@ export const WARNING_ICONS: Record<WarningKind, IconName> = {
   typhoon: 'weather-hurricane-outline',
   earthquake: 'pulse',
   heat: 'sun-thermometer-outline',
-  cold: 'snowflake-thermometer',
+  cold: 'snowflake',
   marine: 'waves',
   strong_wind: 'weather-windy',
 };

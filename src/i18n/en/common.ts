@@ -45,7 +45,7 @@ export const common = {
     },
     server: {
       title: 'Not available right now',
-      message: 'The service has nothing to show yet. Try again in a moment.',
+      message: 'The problem is on our side. Try again in a moment.',
     },
     storage: {
       title: "Couldn't open your data",

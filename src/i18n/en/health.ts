@@ -18,6 +18,7 @@ export const health = {
   tipForToday: 'For today: {{tip}}',
   disclaimer:
     'General guidance, not medical advice.\nIn an emergency, call 119.',
+  findCare: 'Find a clinic or hospital',
   medicalMapText: 'Care near you',
   education: { title: 'Learn', text: 'Weather and illness' },
   tile: {
@@ -82,6 +83,8 @@ export const health = {
     reminderTitle: 'Take care',
     reminderTitleWithName: 'Take care, {{name}}',
     noRisk: 'No raised health risk in the forecast for today or tomorrow.',
+    noKnownRisk:
+      'No raised health risk so far, but some of the forecast is missing.',
     noData: 'There is no weather data to base a tip on yet.',
   },
 };

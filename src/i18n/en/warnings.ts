@@ -32,7 +32,7 @@ export const warnings = {
   },
   none: {
     here: 'No warnings here',
-    elsewhere: '{{total}} elsewhere',
+    elsewhere: '{{total}}\u00A0elsewhere',
     title: 'No warnings in Taiwan',
     message:
       'Save a school, fishing spot or trip, and Sunisle tells you when one covers it.',

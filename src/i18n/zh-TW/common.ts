@@ -19,7 +19,7 @@ export const common: typeof english = {
   saveFailed: '無法儲存，請清出一些空間後再試一次。',
   cacheFailed: '無法保留離線資料，手機空間可能已滿。',
   unreadableRecord: '有一筆資料無法讀取，已另外保留，其他資料不受影響。',
-  openFailed: '這支手機沒有可以開啟的 App。',
+  openFailed: '這支手機沒有能開啟這個連結的 App。',
   shareFailed: '分享沒有成功，請再試一次。',
   services: {
     health: '健康',
@@ -36,14 +36,14 @@ export const common: typeof english = {
     cancel: '繼續編輯',
   },
   failure: {
-    connection: { title: '沒有連線', message: '請檢查網路後再試一次。' },
+    connection: { title: '沒有網路連線', message: '請檢查網路後再試一次。' },
     coverage: {
       title: '這裡沒有天氣資料',
       message: '晴嶼提供臺灣與沿海的天氣。',
     },
     server: {
       title: '暫時無法取得資料',
-      message: '服務目前沒有可顯示的內容，請稍後再試。',
+      message: '伺服器暫時無法提供資料，請稍後再試。',
     },
     storage: {
       title: '無法開啟你的資料',

@@ -19,6 +19,7 @@ export const health: typeof english = {
   },
   tipForToday: '今日提醒：{{tip}}',
   disclaimer: '以上為一般保健建議，不能取代醫師診斷。\n緊急狀況請撥打 119。',
+  findCare: '尋找診所或醫院',
   medicalMapText: '附近的診所與醫院',
   education: { title: '疾病衛教', text: '認識天氣與疾病' },
   tile: {
@@ -39,7 +40,7 @@ export const health: typeof english = {
       heat: '記得多喝水',
       cold: '注意保暖',
       uv: '記得防曬',
-      air: '戶外活動放輕鬆',
+      air: '減少戶外劇烈活動',
       swing: '洋蔥式穿搭',
     },
   },
@@ -51,7 +52,7 @@ export const health: typeof english = {
     invitationText: '選擇關心的項目與年齡層',
     ageGroup: '年齡層',
     ageNotes: {
-      child: '提供給照顧孩子的人的建議。',
+      child: '給家長與照顧者的建議。',
       adult: '提供日常生活、工作與運動的建議。',
       senior: '適用 65 歲以上，低溫風險會提早提醒。',
     },
@@ -83,6 +84,7 @@ export const health: typeof english = {
     reminderTitle: '照顧好自己',
     reminderTitleWithName: '{{name}}，要保重喔',
     noRisk: '今明兩天的預報沒有需要特別留意的健康風險。',
+    noKnownRisk: '目前未見健康風險升高，但部分預報資料不完整。',
     noData: '目前還沒有可供建議的天氣資料。',
   },
 };

@@ -7,7 +7,7 @@ export const home: typeof english = {
   noForecast: '這個地點目前沒有預報。',
   airQuality: '空氣品質',
   peakUv: '今天最高 {{uv}}',
-  recentRain: '過去 1 小時雨量 {{amount}} mm',
+  recentRain: '過去 1 小時雨量 {{amount}}\u00A0mm',
   sunrise: '日出',
   sunset: '日落 {{time}}',
   sources: {

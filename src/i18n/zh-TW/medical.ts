@@ -10,7 +10,7 @@ export const medical: typeof english = {
   },
   chooseDistrict: '選擇鄉鎮市區',
   changeDistrict: '更換地區，目前為{{place}}',
-  nearYou: '你的附近',
+  nearYou: '我的附近',
   homeDistrict: '首頁的地點',
   count: '{{radius}} 內有 {{total}} 家',
   showAll: '查看全部',

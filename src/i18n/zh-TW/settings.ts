@@ -7,7 +7,7 @@ export const settings: typeof english = {
   appearance: '外觀',
   appearances: { system: '跟隨系統', light: '淺色', dark: '深色' },
   textSize: '文字大小',
-  textSizes: { standard: '標準', large: '大', larger: '較大', largest: '最大' },
+  textSizes: { standard: '標準', large: '稍大', larger: '大', largest: '特大' },
   units: '單位',
   temperature: '溫度',
   temperatureUnits: { celsius: '攝氏 °C', fahrenheit: '華氏 °F' },

@@ -17,7 +17,7 @@ export const stations: typeof english = {
   illustrationsNote: '插畫為典型氣象站的示意圖，並非實景。',
   pictureOf: '{{name}}的圖片',
   detail: {
-    weather: '當地現在天氣',
+    weather: '目前天氣',
     observedAt: '觀測站：{{source}}',
     temperatureIsForecast: '氣溫為這個小時的預報值',
     history: '歷史沿革',

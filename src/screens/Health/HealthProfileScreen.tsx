@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, type NavigationAction } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { Fragment, useEffect, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -16,20 +17,17 @@ import {
 } from '../../domain/healthProfile';
 import { getThresholds } from '../../domain/healthRisk';
 import { useStores } from '../../hooks/useStores';
-import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeContext';
 import { AgeGroupChips } from './AgeGroupChips';
 import { CONCERN_ICONS } from './icons';
 import { useHealthFormatter } from './useHealthFormatter';
 
-export const HealthProfileScreen = observer(function HealthProfileScreen({
-  navigation,
-}: ScreenProps<'HealthProfile'>) {
+export const HealthProfileScreen = observer(function HealthProfileScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { health } = useStores();
   const { formatValue } = useHealthFormatter();
-  const [isSaved, setIsSaved] = useState(false);
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(healthPreferencesSchema),
     defaultValues: health.preferences,
@@ -38,16 +36,11 @@ export const HealthProfileScreen = observer(function HealthProfileScreen({
   const ageGroup = useController({ control, name: 'ageGroup' }).field;
   const concerns = useController({ control, name: 'concerns' }).field;
 
-  // Leaving waits for a render in which the guard is off.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
+  const saveProfile = handleSubmit(async (preferences) => {
+    if (await health.saveProfile(preferences)) {
+      setExitAction(StackActions.pop());
     }
-  }, [isSaved, navigation]);
-
-  const saveProfile = handleSubmit(async (preferences) =>
-    setIsSaved(await health.saveProfile(preferences)),
-  );
+  });
 
   function setConcern(concern: HealthConcern, isOn: boolean): void {
     concerns.onChange(
@@ -106,7 +99,10 @@ export const HealthProfileScreen = observer(function HealthProfileScreen({
           </Fragment>
         ))}
       </Card>
-      <UnsavedChangesGuard hasChanges={formState.isDirty && !isSaved} />
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty}
+        exitAction={exitAction}
+      />
     </Screen>
   );
 });

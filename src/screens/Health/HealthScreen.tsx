@@ -37,6 +37,7 @@ export const HealthScreen = observer(function HealthScreen({
   const snapshot = getRemoteData(state);
   const township = place.current && getTownship(place.current.townshipCode);
   const { preferences } = health;
+  const openMedicalMap = () => navigation.navigate('MedicalMap');
   const editProfile = () => navigation.navigate('HealthProfile');
 
   return (
@@ -49,6 +50,11 @@ export const HealthScreen = observer(function HealthScreen({
       onRefresh={useRefresh()}
       actions={
         <>
+          <IconButton
+            icon="hospital-building"
+            label={t('health.findCare')}
+            onPress={openMedicalMap}
+          />
           <IconButton
             icon="share-variant-outline"
             label={t('health.share.open')}
@@ -106,7 +112,7 @@ export const HealthScreen = observer(function HealthScreen({
           icon="hospital-building"
           title={t('medical.title')}
           text={t('health.medicalMapText')}
-          onPress={() => navigation.navigate('MedicalMap')}
+          onPress={openMedicalMap}
         />
         <Tile
           icon="book-open-outline"

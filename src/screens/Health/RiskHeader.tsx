@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,6 +9,7 @@ import type { RiskLevel } from '../../domain/healthRisk';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { SPACE } from '../../theme/metrics';
 import { CONCERN_ICONS } from './icons';
+import { useHealthFormatter } from './useHealthFormatter';
 
 interface RiskHeaderProps {
   concern: HealthConcern;
@@ -16,15 +17,15 @@ interface RiskHeaderProps {
   detail?: string;
 }
 
-export function RiskHeader({
+export const RiskHeader = observer(function RiskHeader({
   concern,
   level,
   detail,
-}: RiskHeaderProps): ReactElement {
+}: RiskHeaderProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const title = t(`health.concerns.${concern}`);
-  const levelText = t(level ? `health.levels.${level}` : 'common.noData');
+  const levelText = useHealthFormatter().formatLevel(level);
   const pill = <Pill text={levelText} tone={level ?? 'neutral'} />;
   return (
     <View
@@ -46,7 +47,7 @@ export function RiskHeader({
       {!isCompact && pill}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,8 +8,11 @@ import { RiskHeader } from './RiskHeader';
 import type { HealthShareContent } from './useShareContent';
 
 /** The part of the image that the screen also shows as a preview. */
-export function ShareBody({ note, items }: HealthShareContent): ReactElement {
-  const { t } = useTranslation();
+export function ShareBody({
+  note,
+  items,
+  noRiskText,
+}: HealthShareContent): ReactElement {
   const { colors } = useTheme();
   return (
     <>
@@ -27,7 +29,7 @@ export function ShareBody({ note, items }: HealthShareContent): ReactElement {
       ))}
       {items.length === 0 && (
         <Card>
-          <AppText>{t('health.share.noRisk')}</AppText>
+          <AppText>{noRiskText}</AppText>
         </Card>
       )}
     </>

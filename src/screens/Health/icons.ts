@@ -4,7 +4,7 @@ import type { MedicalCategory } from '../../domain/medical';
 
 export const CONCERN_ICONS: Record<HealthConcern, IconName> = {
   heat: 'sun-thermometer-outline',
-  cold: 'snowflake-thermometer',
+  cold: 'snowflake',
   uv: 'sunglasses',
   air: 'air-filter',
   swing: 'thermometer-lines',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   buildHealthOutlook,
+  getOutlookCoverage,
   listUpcomingRisks,
 } from '../../domain/healthOutlook';
 import { isSnapshotStale } from '../../domain/weather';
@@ -8,6 +9,12 @@ import { useSnapshot } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
 import { getRemoteData } from '../../stores/RemoteCache';
 import { useHealthFormatter } from './useHealthFormatter';
+
+const NO_RISK_KEYS = {
+  complete: 'health.tile.allLow',
+  partial: 'health.tile.allKnownLow',
+  none: 'health.tile.idle',
+} as const;
 
 export function useHealthTileLine(): string {
   const { t } = useTranslation();
@@ -21,10 +28,7 @@ export function useHealthTileLine(): string {
   const outlook = buildHealthOutlook(snapshot, health.preferences, clock.now);
   const [risk] = listUpcomingRisks(outlook, clock.now);
   if (!risk) {
-    const isComplete = outlook.every(
-      ({ days }) => days[0]?.risk && days[1]?.risk,
-    );
-    return t(isComplete ? 'health.tile.allLow' : 'health.tile.allKnownLow');
+    return t(NO_RISK_KEYS[getOutlookCoverage(outlook)]);
   }
   const { concern, period, value } = risk;
   const summary = t(`health.tile.${period}`, {

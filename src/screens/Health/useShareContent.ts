@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import {
   buildHealthOutlook,
+  getOutlookCoverage,
   listUpcomingRisks,
   selectAdviceRisk,
+  type ConcernOutlook,
   type PeriodRisk,
 } from '../../domain/healthOutlook';
 import {
@@ -35,6 +37,8 @@ export interface HealthShareContent {
     detail: string;
     tip: string;
   }[];
+  /** Shown when there are no `items`. */
+  noRiskText: string;
   footnote: string;
   /** The same content as plain text. */
   message: string;
@@ -49,7 +53,8 @@ export function useShareContent(
   const { now } = useStores().clock;
   const { formatAttribution, formatLongDate, formatUpdated } = useFormatter();
   const { describeValue, formatLevel, formatTip } = useHealthFormatter();
-  const risks = snapshot && selectRisks(draft, snapshot, now);
+  const outlook = snapshot ? buildSharedOutlook(draft, snapshot, now) : [];
+  const risks = selectRisks(draft, outlook, now);
   if (!snapshot || !risks) {
     return null;
   }
@@ -71,6 +76,11 @@ export function useShareContent(
     ),
     tip: formatTip(risk, draft.ageGroup),
   }));
+  const noRiskText = t(
+    getOutlookCoverage(outlook) === 'complete'
+      ? 'health.share.noRisk'
+      : 'health.share.noKnownRisk',
+  );
   const footnote = joinParts(
     formatUpdated(snapshot.fetchedAt, now),
     formatAttribution(snapshot),
@@ -82,7 +92,7 @@ export function useShareContent(
   const paragraphs = [
     `${title}\n${subtitle}`,
     note,
-    ...(items.length > 0 ? itemTexts : [t('health.share.noRisk')]),
+    ...(items.length > 0 ? itemTexts : [noRiskText]),
     joinParts(t('common.appName'), footnote),
   ];
   return {
@@ -90,27 +100,35 @@ export function useShareContent(
     subtitle,
     note,
     items,
+    noRiskText,
     footnote,
     message: paragraphs.filter(Boolean).join('\n\n'),
   };
 }
 
-function selectRisks(
+function buildSharedOutlook(
   draft: ShareDraft,
   snapshot: WeatherSnapshot,
   now: number,
-): PeriodRisk[] | null {
+): ConcernOutlook[] {
   const concerns =
     draft.mode === 'tip' ? [draft.concern] : [...HEALTH_CONCERNS];
   // A recipient cannot see that the data is greyed, so old observations are not sent as "now".
   const weather = isSnapshotStale(snapshot, now)
     ? { ...snapshot, tempC: null, feelsLikeC: null, uv: null, aqi: null }
     : snapshot;
-  const outlook = buildHealthOutlook(
+  return buildHealthOutlook(
     weather,
     { concerns, ageGroup: draft.ageGroup },
     now,
   );
+}
+
+function selectRisks(
+  draft: ShareDraft,
+  outlook: readonly ConcernOutlook[],
+  now: number,
+): PeriodRisk[] | null {
   const adviceRisks = outlook.flatMap(
     (concernOutlook) => selectAdviceRisk(concernOutlook, now) ?? [],
   );

@@ -60,6 +60,9 @@ export const CurrentWeather = observer(function CurrentWeather({
 
   const { tempC, feelsLikeC, condition, fetchedAt, isSampleData } = state.data;
   const today = findDay(state.data, getTaiwanDate(now));
+  const temperature = formatTemperature(tempC);
+  // "100°" and "−12°" need part of the symbol's room.
+  const isSymbolSmall = isCompact || temperature.length > '00°'.length;
   const summary = joinParts(
     feelsLikeC !== null &&
       t('weather.feelsLike', { temperature: formatTemperature(feelsLikeC) }),
@@ -82,12 +85,12 @@ export const CurrentWeather = observer(function CurrentWeather({
             <WeatherSymbol
               condition={condition}
               isNight={isSunDown(place, now)}
-              size={isCompact ? 100 : 136}
+              size={isSymbolSmall ? 100 : 136}
             />
           </View>
         )}
         <AppText variant="hero" role="heading" color={SKY_TEXT_COLOR}>
-          {formatTemperature(tempC)}
+          {temperature}
         </AppText>
         {condition && (
           <AppText variant="heading" color={SKY_TEXT_COLOR}>

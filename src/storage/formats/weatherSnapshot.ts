@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FORECAST_POINT_CATEGORIES } from '../../domain/forecastPoint';
 import type { WeatherSnapshot } from '../../domain/weather';
 
 const measurement = z.number().nullable();
@@ -32,14 +33,7 @@ const dataSource = z
       'township',
       'coastal_area',
       'tide_location',
-      'mountain',
-      'forest',
-      'national_park',
-      'scenic_area',
-      'beach',
-      'stargazing',
-      'port',
-      'sea_fishing',
+      ...FORECAST_POINT_CATEGORIES,
     ]),
     distanceKm: z.number(),
     altitudeM: measurement,

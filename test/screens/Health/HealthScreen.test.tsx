@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/Stack';
 import { createFakeServices } from '../../support/fakeServices';
-import { pressByRole } from '../../support/pressByRole';
+import { pressControl } from '../../support/interactions';
 import {
   loadOnboardedStores,
   loadStores,
@@ -123,7 +123,7 @@ describe('Health', () => {
   it('opens the health articles', async () => {
     await openScreen('Health');
 
-    await pressByRole('button', /^Learn/);
+    await pressControl(/^Learn/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Science',
@@ -136,9 +136,9 @@ describe('Health profile', () => {
   it('survives a restart', async () => {
     const services = await openScreen('HealthProfile');
 
-    await pressByRole('radio', 'Senior');
-    await pressByRole('switch', 'UV');
-    await pressByRole('button', 'Save');
+    await pressControl('Senior', 'radio');
+    await pressControl('UV', 'switch');
+    await pressControl('Save');
 
     expect((await loadStores(services)).health.profile).toMatchObject({
       ageGroup: 'senior',
@@ -149,9 +149,9 @@ describe('Health profile', () => {
   it('returns to Health without the removed concern', async () => {
     await openScreen('Health');
 
-    await pressByRole('button', 'Edit health profile');
-    await pressByRole('switch', 'UV');
-    await pressByRole('button', 'Save');
+    await pressControl('Edit health profile');
+    await pressControl('UV', 'switch');
+    await pressControl('Save');
 
     expect(navigationRef.getCurrentRoute().name).toBe('Health');
     expect(screen.queryByRole('heading', { name: /^UV/ })).toBeNull();
@@ -162,8 +162,8 @@ describe('Health profile', () => {
       profile: { concerns: ['uv'], ageGroup: 'adult' },
     });
 
-    await pressByRole('switch', 'UV');
-    await pressByRole('button', 'Save');
+    await pressControl('UV', 'switch');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose at least one concern.')).toBeOnTheScreen();
   });
@@ -171,8 +171,8 @@ describe('Health profile', () => {
   it('asks before discarding changes', async () => {
     await openScreen('HealthProfile');
 
-    await pressByRole('radio', 'Child');
-    await pressByRole('button', 'Back');
+    await pressControl('Child', 'radio');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -187,6 +187,20 @@ describe('Health tile', () => {
     expect(
       screen.getByText('9° swing today\nDress in layers'),
     ).toBeOnTheScreen();
+  });
+
+  it('claims nothing about the risk when every value is missing', async () => {
+    await openScreen(undefined, {
+      weather: {
+        tempC: null,
+        feelsLikeC: null,
+        uv: null,
+        aqi: null,
+        daily: [],
+      },
+    });
+
+    expect(screen.getByText('Heat, cold, UV and air')).toBeOnTheScreen();
   });
 
   it('says that the risk is low when every value is', async () => {

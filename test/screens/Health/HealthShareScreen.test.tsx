@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../support/fakeServices';
-import { pressByRole } from '../../support/pressByRole';
+import { pressControl } from '../../support/interactions';
 import { loadOnboardedStores, renderApp } from '../../support/renderApp';
 import { createDays, createSnapshot } from '../../support/snapshots';
 
@@ -14,7 +14,7 @@ async function openShare(weather = {}, settings = {}) {
 }
 
 async function shareCard({ share }) {
-  await pressByRole('button', 'Share card');
+  await pressControl('Share card');
   await waitFor(() => expect(share.openSheet).toHaveBeenCalled());
   return share.openSheet.mock.calls[0][0];
 }
@@ -33,7 +33,7 @@ describe('Health share', () => {
   it('draws the chosen topic on the image', async () => {
     const services = await openShare({ uv: 6 });
 
-    await pressByRole('radio', 'Air pollution');
+    await pressControl('Air pollution', 'radio');
 
     expect((await shareCard(services)).imageUri).toContain('Now · AQI 38');
   });
@@ -41,7 +41,7 @@ describe('Health share', () => {
   it('addresses a reminder to the relative, with the note', async () => {
     const services = await openShare();
 
-    await pressByRole('tab', 'Care reminder');
+    await pressControl('Care reminder', 'tab');
     fireEvent.changeText(
       screen.getByLabelText('Their name (optional)'),
       ' 阿嬤 ',
@@ -56,13 +56,23 @@ describe('Health share', () => {
     );
   });
 
+  it('does not tell a relative that a missing forecast has no risk', async () => {
+    const services = await openShare({ daily: [] });
+
+    await pressControl('Care reminder', 'tab');
+
+    expect((await shareCard(services)).message).toContain(
+      'No raised health risk so far, but some of the forecast is missing.',
+    );
+  });
+
   it("rates a reminder for the relative's age group, in the chosen unit", async () => {
     const services = await openShare(
       { tempC: 13 },
       { temperatureUnit: 'fahrenheit' },
     );
 
-    await pressByRole('tab', 'Care reminder');
+    await pressControl('Care reminder', 'tab');
 
     expect((await shareCard(services)).message).toContain(
       'Cold stress · High · Now · Temperature 55°\nKeep the room at 68°F',
@@ -73,13 +83,13 @@ describe('Health share', () => {
     const services = await openShare();
     services.api.respond('/weather', createSnapshot({ aqi: 130 }));
 
-    await pressByRole('tab', 'Care reminder');
-    await pressByRole('button', "Da'an, Taipei");
+    await pressControl('Care reminder', 'tab');
+    await pressControl("Da'an, Taipei");
     fireEvent.changeText(
       screen.getByLabelText('Search by district or county'),
       '左營',
     );
-    await pressByRole('button', /^Zuoying/);
+    await pressControl(/^Zuoying/);
 
     expect((await shareCard(services)).message).toMatch(
       /Zuoying, Kaohsiung[^]*AQI 130/,
@@ -100,7 +110,7 @@ describe('Health share', () => {
   it('cannot share a topic without data', async () => {
     await openShare({ aqi: null, daily: createDays({ aqi: null }) });
 
-    await pressByRole('radio', 'Air pollution');
+    await pressControl('Air pollution', 'radio');
 
     expect(screen.getByRole('button', { name: 'Share card' })).toBeDisabled();
   });

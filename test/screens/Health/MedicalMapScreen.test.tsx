@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../src/domain/taiwanTime';
 import { DAAN_POSITION, createFakeServices } from '../../support/fakeServices';
 import { createMedicalPlace } from '../../support/medicalPlaces';
-import { pressByRole } from '../../support/pressByRole';
+import { pressControl } from '../../support/interactions';
 import {
   loadOnboardedStores,
   loadStores,
@@ -53,7 +53,7 @@ describe('Medical map', () => {
   it('calls a clinic through the dialer', async () => {
     const { device } = await openMap();
 
-    await pressByRole('button', 'Call 大安診所');
+    await pressControl('Call 大安診所');
 
     expect(device.openUrl).toHaveBeenCalledWith('tel:0223456789');
   });
@@ -74,7 +74,7 @@ describe('Medical map', () => {
       services.location.permission = permission;
       await openMap(services);
 
-      await pressByRole('button', 'Emergency: call 119');
+      await pressControl('Emergency: call 119');
 
       expect(services.device.openUrl).toHaveBeenCalledWith('tel:119');
     },
@@ -83,7 +83,7 @@ describe('Medical map', () => {
   it('lists the places beyond the nearest three in the sheet', async () => {
     await openMap(createServices(FIVE_PLACES));
 
-    await pressByRole('button', 'Show all');
+    await pressControl('Show all');
 
     expect(
       screen.getByRole('button', { name: 'Call 診所5' }),
@@ -106,7 +106,7 @@ describe('Medical map', () => {
       ]),
     );
 
-    await pressByRole('button', '2 places');
+    await pressControl('2 places');
 
     expect(screen.getByText('2 at this address')).toBeOnTheScreen();
   });
@@ -114,7 +114,7 @@ describe('Medical map', () => {
   it('adds a category to the request', async () => {
     const services = await openMap();
 
-    await pressByRole('checkbox', 'Dental');
+    await pressControl('Dental', 'checkbox');
 
     expect(getLastQuery(services).category).toEqual([
       'hospital',
@@ -126,8 +126,8 @@ describe('Medical map', () => {
   it('asks for a category when all are off', async () => {
     await openMap();
 
-    await pressByRole('checkbox', 'Hospital');
-    await pressByRole('checkbox', 'Clinic');
+    await pressControl('Hospital', 'checkbox');
+    await pressControl('Clinic', 'checkbox');
 
     expect(
       screen.getByText('Turn on at least one type above.'),
@@ -137,7 +137,7 @@ describe('Medical map', () => {
   it('finds a distant clinic with the wider radius', async () => {
     await openMap(createServices([createMedicalPlace({ lat: 25.13 })]));
 
-    await pressByRole('button', 'Search within 15 km');
+    await pressControl('Search within 15 km');
 
     expect(screen.getByText('1 within 15 km')).toBeOnTheScreen();
   });
@@ -147,18 +147,18 @@ describe('Medical map', () => {
     services.location.permission = 'blocked';
     await openMap(services);
 
-    await pressByRole('button', /^Wanhua/);
+    await pressControl(/^Wanhua/);
 
     expect(getLastQuery(services).lon).toBe(121.5);
   });
 
   it('returns from a district to the position of the phone', async () => {
     await openMap();
-    await pressByRole('button', /^Change district/);
-    await pressByRole('button', /^Wanhua/);
+    await pressControl(/^Change district/);
+    await pressControl(/^Wanhua/);
 
-    await pressByRole('button', /^Change district/);
-    await pressByRole('button', 'Use my location');
+    await pressControl(/^Change district/);
+    await pressControl('Use my location');
 
     expect(screen.getByText('Near you')).toBeOnTheScreen();
   });
@@ -168,7 +168,7 @@ describe('Medical map', () => {
     services.location.permission = 'requestable';
     await openMap(services);
 
-    await pressByRole('button', 'Use my location');
+    await pressControl('Use my location');
 
     expect(screen.getByText('1 within 5 km')).toBeOnTheScreen();
   });
@@ -190,7 +190,7 @@ describe('Medical map', () => {
     await openMap(services);
 
     services.api.isOffline = false;
-    await pressByRole('button', 'Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('1 within 5 km')).toBeOnTheScreen();
   });
