@@ -23,6 +23,11 @@ async function waitForStatus(
   throw new Error(`No response had status ${expectedStatus}`);
 }
 
+async function fillCredentials(page: Page, email: string): Promise<void> {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill('clouds over the strait');
+}
+
 async function openMailLink(page: Page, recipient: string): Promise<void> {
   const response = await waitForStatus(
     () =>
@@ -40,13 +45,14 @@ testFlow(
     const email = `developer-${Date.now()}@example.com`;
     await page.goto(getApiUrl());
     await page.getByRole('link', { name: 'Get an API key' }).click();
-    await page.getByLabel('Email').fill(email);
-    await page.getByLabel('Password').fill('clouds over the strait');
+    await fillCredentials(page, email);
     await clickButton(page, 'Create account');
     await page.getByRole('heading', { name: 'Check your email' }).waitFor();
 
     await openMailLink(page, email);
     await waitForNotice(page, 'Your email is confirmed.');
+    await fillCredentials(page, email);
+    await clickButton(page, 'Log in');
 
     await page.getByLabel('Key name').fill('Weather clock');
     await clickButton(page, 'Create key');

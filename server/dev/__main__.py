@@ -9,6 +9,7 @@ from dev.content import seed_content
 from dev.context import create_development_context
 from dev.database import create_database_if_missing, drop_database, migrate_database
 from dev.medical import seed_medical
+from sunisle.alerts.models import EpisodeRecord, ReportRecord
 from sunisle.cli import app
 from sunisle.command_line import exit_with_error, get_command_context
 from sunisle.config import ConfigurationError
@@ -21,7 +22,8 @@ from sunisle.weather.models import SiteRecord
 def ingest_all_feeds(context: Context) -> None:
     # Starting empty keeps sample data out of live data after CWA_API_KEY is set.
     with context.database.sessions.begin() as session:
-        session.execute(delete(SiteRecord))
+        for model in (SiteRecord, ReportRecord, EpisodeRecord):
+            session.execute(delete(model))
     feeds = list_enabled_feeds(context.settings)
     success_count = sum(ingest_feed(context, feed).last_error is None for feed in feeds)
     source = "sample data" if context.is_sample_data else "live data"

@@ -9,10 +9,9 @@ from fastapi import APIRouter
 from fastapi_mail import MessageSchema
 from fastapi_users.exceptions import UserAlreadyExists
 
-from sunisle.accounts.commands import run_with_user_manager
 from sunisle.accounts.mail import MailSender
 from sunisle.accounts.models import Role
-from sunisle.accounts.users import UserManager
+from sunisle.accounts.users import UserManager, run_with_user_manager
 from sunisle.context import Context
 from sunisle.dependencies import RequestContext
 from sunisle.errors import NotFoundError

@@ -1,5 +1,3 @@
-import asyncio
-from collections.abc import Awaitable, Callable
 from typing import Annotated
 
 import typer
@@ -13,25 +11,10 @@ from sunisle.accounts.forms import (
     normalize_email,
 )
 from sunisle.accounts.models import Role
-from sunisle.accounts.users import UserManager
+from sunisle.accounts.users import UserManager, run_with_user_manager
 from sunisle.command_line import exit_with_error, get_command_context
-from sunisle.context import Context
 
 commands = typer.Typer()
-
-
-def run_with_user_manager(
-    context: Context, operation: Callable[[UserManager], Awaitable[object]]
-) -> None:
-    async def run_operation() -> None:
-        try:
-            async with context.database.async_sessions() as session:
-                await operation(UserManager(session, context.settings.secret_key))
-        finally:
-            # Pooled connections belong to this event loop, which ends with the call.
-            await context.database.async_engine.dispose()
-
-    asyncio.run(run_operation())
 
 
 @commands.command()

@@ -21,7 +21,7 @@ async def load_user(
 ) -> User | None:
     token = request.cookies.get(LOGIN_COOKIE_NAME)
     user = await create_login_strategy(session).read_token(token, user_manager)
-    active_user = user if user is not None and user.is_active else None
+    active_user = user if user is not None and user.can_log_in else None
     request.state.user = active_user
     return active_user
 

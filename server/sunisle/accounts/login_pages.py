@@ -3,7 +3,7 @@ import re
 from fastapi import Request, Response
 from fastapi.security import OAuth2PasswordRequestForm
 
-from sunisle.accounts.dependencies import RequestUser, RequestUserManager, load_user
+from sunisle.accounts.dependencies import RequestUser, load_user
 from sunisle.accounts.forms import LoginForm
 from sunisle.accounts.login_sessions import (
     LOGIN_COOKIE_NAME,
@@ -14,7 +14,8 @@ from sunisle.accounts.login_sessions import (
 )
 from sunisle.accounts.models import User
 from sunisle.accounts.services import AccountServices, RequestServices
-from sunisle.dependencies import RequestSession
+from sunisle.accounts.users import run_in_hashing_thread
+from sunisle.dependencies import RequestContext, RequestSession
 from sunisle.website.rendering import redirect_to, render_page
 from sunisle.website.routing import create_page_router
 from sunisle.website.session import discard_csrf_token
@@ -53,15 +54,19 @@ async def log_in(
     request: Request,
     session: RequestSession,
     services: RequestServices,
-    user_manager: RequestUserManager,
+    context: RequestContext,
 ) -> Response:
     form = await LoginForm.read_request(request)
     if form.validate():
         await services.login_limit.enforce(request, email=form.data["email"])
-        user = await user_manager.authenticate(
-            OAuth2PasswordRequestForm(username=form.data["email"], password=form.data["password"])
+        credentials = OAuth2PasswordRequestForm(
+            username=form.data["email"], password=form.data["password"]
         )
-        if user is not None and user.is_active:
+        user = await run_in_hashing_thread(
+            context, lambda manager: manager.authenticate(credentials)
+        )
+        # An unverified account gets the same message, or registering would reveal a taken email.
+        if user is not None and user.can_log_in:
             return await log_in_and_redirect(request, session, services, user)
         form.form_errors.append("login.invalid_credentials")
     return render_page(request, "accounts/login.html", status_code=422, form=form)

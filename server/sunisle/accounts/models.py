@@ -23,6 +23,10 @@ class User(SQLAlchemyBaseUserTableUUID, Base):
     )
 
     @property
+    def can_log_in(self) -> bool:
+        return self.is_active and self.is_verified
+
+    @property
     def is_editor(self) -> bool:
         return self.role == Role.EDITOR
 

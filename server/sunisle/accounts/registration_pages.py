@@ -1,17 +1,13 @@
 from contextlib import suppress
 
 from fastapi import Request, Response
-from fastapi_users.exceptions import InvalidVerifyToken, UserAlreadyExists, UserAlreadyVerified
-from sqlalchemy.exc import IntegrityError
+from fastapi_users.exceptions import InvalidVerifyToken, UserAlreadyVerified
 
-from sunisle.accounts.dependencies import RequestUser, RequestUserManager, load_user
+from sunisle.accounts.dependencies import RequestUserManager, load_user
 from sunisle.accounts.forms import RegistrationForm
-from sunisle.accounts.login_pages import log_in_and_redirect
-from sunisle.accounts.models import Role
 from sunisle.accounts.services import RequestServices
-from sunisle.accounts.users import UserCreate
-from sunisle.dependencies import RequestSession
-from sunisle.website.forms import add_field_error
+from sunisle.accounts.users import run_in_hashing_thread
+from sunisle.dependencies import RequestContext
 from sunisle.website.rendering import redirect_to, render_page
 from sunisle.website.routing import ErrorPage, PageError, create_page_router
 
@@ -25,35 +21,20 @@ async def show_registration_form(request: Request) -> Response:
 
 @router.post("/register")
 async def register_developer(
-    request: Request,
-    session: RequestSession,
-    services: RequestServices,
-    user_manager: RequestUserManager,
+    request: Request, services: RequestServices, context: RequestContext
 ) -> Response:
     services.mail_queue.require_origin()
     form = await RegistrationForm.read_request(request)
-    if form.validate():
-        await services.mail_limit.enforce(request, email=form.data["email"])
-        try:
-            user = await user_manager.create(UserCreate(**form.data, role=Role.DEVELOPER))
-        # Of two simultaneous registrations, the second fails on the unique index.
-        except (UserAlreadyExists, IntegrityError):
-            add_field_error(form.email, "register.email_taken")
-        else:
-            await user_manager.request_verify(user, request)
-            return await log_in_and_redirect(request, session, services, user)
-    return render_page(request, "accounts/register.html", status_code=422, form=form)
-
-
-@router.post("/resend-verification")
-async def resend_verification(
-    request: Request, services: RequestServices, user_manager: RequestUserManager, user: RequestUser
-) -> Response:
-    if user.is_verified:
-        return redirect_to(request, "/keys", message_key="verification.completed")
-    await services.mail_limit.enforce(request, email=user.email)
-    await user_manager.request_verify(user, request)
-    return redirect_to(request, "/keys", message_key="verification.resent")
+    if not form.validate():
+        return render_page(request, "accounts/register.html", status_code=422, form=form)
+    email = form.data["email"]
+    await services.mail_limit.enforce(request, email=email)
+    await run_in_hashing_thread(
+        context, lambda manager: manager.register_developer(request, **form.data)
+    )
+    return render_page(
+        request, "accounts/link_sent.html", text_key="link_sent.registration", email=email
+    )
 
 
 @router.get("/verify")
@@ -65,5 +46,5 @@ async def verify_email(
         with suppress(UserAlreadyVerified):
             await user_manager.verify(token, request)
     except InvalidVerifyToken:
-        raise PageError(ErrorPage.INVALID_LINK, action_path="/keys") from None
-    return redirect_to(request, "/keys", message_key="verification.completed")
+        raise PageError(ErrorPage.INVALID_LINK, action_path="/account/forgot-password") from None
+    return redirect_to(request, "/account/login", message_key="register.verified")

@@ -11,7 +11,8 @@ from sunisle.accounts.dependencies import require_editor
 from sunisle.console.forms import ActivityForm, RecordForm, SourceForm
 from sunisle.console.images import (
     MAX_IMAGE_BYTES,
-    MAX_IMAGE_PIXELS,
+    MAX_JPEG_PIXELS,
+    MAX_OTHER_PIXELS,
     InvalidImageError,
     convert_upload,
     delete_uploaded_image,
@@ -59,7 +60,8 @@ class RecordEditor:
             blank_source=SourceForm(prefix="sources-__index__-"),
             blank_activity=ActivityForm(prefix="activities-__index__-"),
             max_image_bytes=MAX_IMAGE_BYTES,
-            max_image_pixels=MAX_IMAGE_PIXELS,
+            max_jpeg_pixels=MAX_JPEG_PIXELS,
+            max_other_pixels=MAX_OTHER_PIXELS,
             **values,
         )
 

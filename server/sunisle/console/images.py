@@ -6,6 +6,7 @@ from uuid import uuid4
 
 import aiofiles
 from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 
@@ -13,7 +14,9 @@ from sunisle.content.media import UPLOADS_PREFIX, get_upload_path
 
 MAX_IMAGE_BYTES = 25 * 1024 * 1024
 # Admits the 11,904 × 5,952 pictures of consumer 360° cameras.
-MAX_IMAGE_PIXELS = 75_000_000
+MAX_JPEG_PIXELS = 75_000_000
+# Only a JPEG can be decoded at a fraction of its size.
+MAX_OTHER_PIXELS = 13_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
 
@@ -39,9 +42,9 @@ def decode_image(file: BinaryIO, max_side_px: int) -> Image.Image:
     """Returns upright RGBA pixels within `max_side_px`. The pixel limit applies before decoding."""
     try:
         with Image.open(file, formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_IMAGE_PIXELS:
+            max_pixels = MAX_JPEG_PIXELS if isinstance(image, JpegImageFile) else MAX_OTHER_PIXELS
+            if image.width * image.height > max_pixels:
                 raise InvalidImageError("images.too_many_pixels")
-            # Decodes a large JPEG at a fraction of its size, which saves most of the memory.
             image.draft("RGB", (max_side_px, max_side_px // 2))
             # Pillow resizes a palette image without interpolation.
             resized_image = image.convert("RGBA") if image.mode == "P" else image

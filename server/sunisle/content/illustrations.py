@@ -16,7 +16,7 @@ PANORAMAS_DIRECTORY = Path("panoramas")
 
 @cache
 def get_picture_path(station_id: str, setting: StationSetting) -> str:
-    """A station that an editor added has no picture of its own and gets its setting's."""
+    """A station without a picture of its own gets that of its setting."""
     file_path = PICTURES_DIRECTORY / f"{station_id}.webp"
     if not (CONTENT_DIRECTORY / file_path).is_file():
         file_path = PICTURES_DIRECTORY / f"{setting}.webp"

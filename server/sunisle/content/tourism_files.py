@@ -9,7 +9,15 @@ from dataclasses import dataclass, field
 from datetime import UTC, date, time, timedelta
 from typing import Annotated, Any, Literal
 
-from pydantic import AliasChoices, AliasPath, BaseModel, Field, StringConstraints, ValidationError
+from pydantic import (
+    AliasChoices,
+    AliasPath,
+    BaseModel,
+    BeforeValidator,
+    Field,
+    StringConstraints,
+    ValidationError,
+)
 
 from sunisle.clock import to_taiwan_time
 from sunisle.content.models import TourismKind, TourismRecord
@@ -23,11 +31,14 @@ MAX_DESCRIPTION_LENGTH = 160
 MAX_EVENT_DURATION = timedelta(days=3 * 365)
 ARCHIVE_MEMBER_NAMES = ("AttractionList.json", "EventList.json")
 SERVICE_STATUS_OPEN = 1
-# The values of schema.org's EventStatusType.
-EventStatus = Literal[
-    "EventScheduled", "EventRescheduled", "EventCancelled", "EventPostponed", "EventMovedOnline"
+# The values of schema.org's EventStatusType, without case or spaces.
+EventStatus = Annotated[
+    Literal[
+        "eventscheduled", "eventrescheduled", "eventcancelled", "eventpostponed", "eventmovedonline"
+    ],
+    BeforeValidator(lambda value: "".join(str(value).lower().split())),
 ]
-HELD_EVENT_STATUSES = ("EventScheduled", "EventRescheduled")
+HELD_EVENT_STATUSES = ("eventscheduled", "eventrescheduled")
 
 # PostgreSQL text cannot hold a NUL character.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]

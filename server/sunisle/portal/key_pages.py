@@ -53,9 +53,7 @@ RequestKeysPage = Annotated[KeysPage, Depends()]
 
 
 @router.get("")
-async def show_keys(request: Request, page: RequestKeysPage, user: RequestUser) -> Response:
-    if not user.is_verified:
-        return render_page(request, "portal/verification_required.html")
+async def show_keys(page: RequestKeysPage) -> Response:
     return await page.render(ApiKeyForm())
 
 
@@ -67,8 +65,6 @@ async def create_key(
     user: RequestUser,
     now: RequestTime,
 ) -> Response:
-    if not user.is_verified:
-        return render_page(request, "portal/verification_required.html", status_code=403)
     form = await ApiKeyForm.read_request(request)
     if form.validate():
         try:

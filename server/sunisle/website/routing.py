@@ -35,6 +35,7 @@ class ErrorPage(Enum):
     EXPIRED_FORM = ("expired_form", 403)
     EDITORS_ONLY = ("editors_only", 403)
     NOT_FOUND = ("not_found", 404)
+    TOO_LARGE = ("too_large", 413)
     TOO_MANY_ATTEMPTS = ("too_many_attempts", 429)
     MAIL_UNAVAILABLE = ("mail_unavailable", 503)
     DATABASE_UNAVAILABLE = ("database_unavailable", 503)

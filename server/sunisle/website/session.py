@@ -14,6 +14,10 @@ BROWSER_COOKIE_LIFETIME = timedelta(days=365)
 CSRF_TOKEN_KEY = "csrf_token"
 
 
+def is_page_request(scope: Scope) -> bool:
+    return scope["type"] == "http" and not scope["path"].startswith(PUBLIC_PATH_PREFIXES)
+
+
 class PageSessionMiddleware:
     """Starlette's sessions, bypassed on the public API, which uses no cookies."""
 
@@ -28,8 +32,7 @@ class PageSessionMiddleware:
         )
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_page = scope["type"] == "http" and not scope["path"].startswith(PUBLIC_PATH_PREFIXES)
-        await (self.session_app if is_page else self.app)(scope, receive, send)
+        await (self.session_app if is_page_request(scope) else self.app)(scope, receive, send)
 
 
 def select_language(request: Request) -> Language:

@@ -24,6 +24,13 @@ def parse_attraction(**overrides):
     return parse_tourism_file(content).rows_by_id["Attraction_1"]
 
 
+@pytest.mark.parametrize("status", ["eventscheduled", " EventScheduled ", "Event Scheduled"])
+def test_event_status_ignores_case_and_spaces(status):
+    content = encode_list(Events=[create_published_event(EventStatus=status)])
+
+    assert list(parse_tourism_file(content).rows_by_id) == ["Event_1"]
+
+
 def test_list_is_read_from_the_publishers_archive():
     content = create_archive("EventList.json", encode_list(Events=[create_published_event()]))
 

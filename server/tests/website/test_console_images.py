@@ -40,9 +40,12 @@ def test_other_content_is_refused(content):
         convert(content)
 
 
-@pytest.mark.parametrize("size", [(10_000, 7_501), (20_000, 10_000)])
-def test_pixel_limit_is_checked_from_the_header_alone(size):
-    header = encode_image(size, "PNG", "1")[:100]
+@pytest.mark.parametrize(
+    ("size", "image_format"),
+    [((10_000, 7_501), "JPEG"), ((5_000, 2_601), "PNG"), ((20_000, 10_000), "PNG")],
+)
+def test_pixel_limit_is_checked_from_the_header_alone(size, image_format):
+    header = encode_image(size, image_format, "1")[:1_000]
 
     with pytest.raises(InvalidImageError, match="too_many_pixels"):
         convert(header)

@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from sunisle.accounts.models import ApiKey
 from sunisle.accounts.setup import PAGE_ROUTERS
+from tests.website.support import get_texts
 
 PAGE_ROUTES = sorted(
     (method, re.sub(r"\{\w+\}", "example", route.path))
@@ -58,7 +59,9 @@ def test_csrf_token_from_before_the_login_is_refused(browser, create_user, sessi
 
 
 def test_form_over_64_kib_is_refused(browser):
-    assert browser.log_in("user@example.com", "x" * 65_536).status_code == 413
+    response = browser.log_in("user@example.com", "x" * 65_536)
+
+    assert (response.status_code, get_texts(response, "h1")) == (413, ["That’s too much to send"])
 
 
 def test_streamed_form_over_64_kib_is_refused(browser):
@@ -68,7 +71,7 @@ def test_streamed_form_over_64_kib_is_refused(browser):
         headers={"Content-Type": "application/x-www-form-urlencoded"},
     )
 
-    assert response.status_code == 413
+    assert (response.status_code, get_texts(response, "h1")) == (413, ["That’s too much to send"])
 
 
 def test_file_in_a_text_field_counts_as_empty(developer):

@@ -1,6 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from threading import Event
 
 import pytest
+from fastapi_users.password import PasswordHelper
 from sqlalchemy import func, update
 
 from sunisle.accounts.models import LoginSession, Role
@@ -22,7 +25,9 @@ def test_login_opens_the_first_page_of_the_role(browser, create_user, role, expe
 def test_wrong_credentials_get_one_message(browser, create_user, email, password):
     create_user("user@example.com")
 
-    assert get_errors(browser.log_in(email, password)) == ["That email and password don’t match."]
+    assert get_errors(browser.log_in(email, password)) == [
+        "That email and password don’t match, or the email isn’t confirmed yet."
+    ]
 
 
 def test_login_returns_to_the_requested_page(browser, create_user):
@@ -79,6 +84,25 @@ def test_session_lasts_14_days(developer, session, age_days, expected):
     session.commit()
 
     assert developer.is_logged_in is expected
+
+
+def test_api_answers_while_a_password_is_being_hashed(browser, monkeypatch):
+    hashing_started, api_answered = Event(), Event()
+    wait_results = []
+
+    def wait_for_api(_helper, _password):
+        hashing_started.set()
+        wait_results.append(api_answered.wait(timeout=10))
+
+    monkeypatch.setattr(PasswordHelper, "hash", wait_for_api)
+
+    with ThreadPoolExecutor() as executor:
+        executor.submit(browser.log_in, "unknown@example.com")
+        hashing_started.wait(timeout=10)
+        browser.get("/healthz")
+        api_answered.set()
+
+    assert wait_results == [True]
 
 
 def test_21st_login_attempt_is_refused_with_retry_after(browser, create_user):

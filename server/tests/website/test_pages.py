@@ -41,6 +41,12 @@ def test_this_server_serves_every_script_and_style(browser, path):
     assert {browser.get(url).status_code for url in urls} == {200}
 
 
+def test_mistyped_address_shows_a_page_in_a_browser(browser):
+    response = browser.get("/consle", headers={"Accept": "text/html"})
+
+    assert (response.status_code, get_texts(response, "h1")) == (404, ["Page not found"])
+
+
 def test_pages_cannot_be_framed(browser):
     assert "frame-ancestors 'none'" in browser.get("/").headers["content-security-policy"]
 

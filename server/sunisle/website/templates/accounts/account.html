@@ -8,7 +8,7 @@
     <span class="icon-badge">{{ ui.icon('user') }}</span>
     <div class="grow row-text">
       <h3>{{ user.email }}</h3>
-      <p class="secondary">{{ t('account.roles.' ~ user.role) }} · {{ t('account.verified' if user.is_verified else 'account.unverified') }}</p>
+      <p class="secondary">{{ t('account.roles.' ~ user.role) }}</p>
     </div>
     <form class="row-action" method="post" action="/account/logout">
       {{ ui.csrf_input() }}<button class="button tinted">{{ t('account.log_out') }}</button>

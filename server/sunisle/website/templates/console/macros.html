@@ -30,7 +30,7 @@
     {% if caller is defined %}{{ caller() }}{% endif %}
     {{ ui.form_field(
       form[name],
-      hint=hint ~ t('images.limits', megabytes=megabytes, megapixels=max_image_pixels // 1000 ** 2),
+      hint=hint ~ t('images.limits', megabytes=megabytes, jpeg_megapixels=max_jpeg_pixels // 1000 ** 2, other_megapixels=max_other_pixels // 1000 ** 2),
       accept='image/jpeg,image/png,image/webp',
       data_max_bytes=max_image_bytes,
       data_too_large_text=t('images.too_many_bytes'),
