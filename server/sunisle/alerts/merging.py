@@ -11,7 +11,7 @@ MAX_ISSUE_TIME_LEAD = timedelta(minutes=30)
 
 def merge_reports(stored: FeedReport, latest: FeedReport, now: datetime) -> FeedReport:
     """Return `latest`, with whatever it cannot have withdrawn from `stored`."""
-    if not _supersedes(latest, stored, now):
+    if not _is_more_recent(latest, stored, now):
         return stored
     bulletins = [
         *(_apply_later_cancellations(bulletin, latest) for bulletin in latest.bulletins),
@@ -22,11 +22,13 @@ def merge_reports(stored: FeedReport, latest: FeedReport, now: datetime) -> Feed
     )
 
 
-def _supersedes(latest: FeedReport, stored: FeedReport, now: datetime) -> bool:
+def _is_more_recent(latest: FeedReport, stored: FeedReport, now: datetime) -> bool:
     # CWA ends a warning with a cancellation or lets it expire; an empty list does neither.
     if latest.issued_at is None:
         return False
     if stored.issued_at is None or stored.issued_at > now + MAX_ISSUE_TIME_LEAD:
+        return True
+    if not all(map(stored.lists_earthquake, latest.origin_times)):
         return True
     # A lagging replica, or a feed that is behind its fallback, repeats an older message.
     # The tolerance is for earthquake reports whose only time is the origin time.

@@ -59,7 +59,10 @@ def read_earthquakes(
     new_times = [time for time in latest.origin_times if not stored.lists_earthquake(time)]
     # When every report is new, aftershocks may have displaced the main shock.
     if len(new_times) >= EARTHQUAKE_REPORT_COUNT:
-        return fetch_reports(EARTHQUAKE_BACKLOG_COUNT)
+        try:
+            return fetch_reports(EARTHQUAKE_BACKLOG_COUNT)
+        except ProviderError as error:
+            logger.warning("Backlog of feed %s failed: %s", source.dataset_id, error)
     return latest
 
 

@@ -1,3 +1,5 @@
+import httpx
+
 from tests.alerts.replies import (
     EARTHQUAKES,
     LOCAL_EARTHQUAKES,
@@ -72,6 +74,23 @@ def test_area_without_an_intensity_does_not_discard_the_report(ingest_reply):
     warnings = ingest_reply(EARTHQUAKES, build_earthquake_reply(earthquake))
 
     assert [warning.area for warning in warnings] == ["花蓮縣"]
+
+
+def test_new_earthquake_counts_after_a_later_revision_of_an_older_one(ingest_reply):
+    revision = build_earthquake("03:00", {"花蓮縣": "2級"}) | {"IssueTime": "2026-09-24T04:05"}
+    ingest_reply(EARTHQUAKES, build_earthquake_reply(revision))
+    earthquake = build_earthquake("04:00", {"花蓮縣": "4級"}) | {"IssueTime": "2026-09-24T04:04"}
+
+    warnings = ingest_reply(EARTHQUAKES, build_earthquake_reply(earthquake))
+
+    assert list_ids(warnings) == ["earthquake-20260924T040000-2"]
+
+
+def test_failure_of_the_longer_list_keeps_the_newest_reports(ingest_reply):
+    earthquakes = [build_earthquake(f"04:0{minute}", {"花蓮縣": "4級"}) for minute in (3, 2, 1)]
+    replies = iter([build_earthquake_reply(*earthquakes), httpx.Response(429)])
+
+    assert len(ingest_reply(EARTHQUAKES, lambda _request: next(replies))) == 3
 
 
 def reply_with_aftershocks(request):
