@@ -18,7 +18,6 @@ from sunisle.medical.endpoints import router as medical_router
 from sunisle.monitoring.endpoints import router as monitoring_router
 from sunisle.monitoring.metrics import MetricsMiddleware
 from sunisle.push.endpoints import router as push_router
-from sunisle.weather.endpoints import PRECOMPRESSED_PATHS
 from sunisle.weather.endpoints import router as weather_router
 
 DESCRIPTION = """\
@@ -69,7 +68,7 @@ def create_app(context: Context | None = None) -> FastAPI:
     app.state.context = context
     mount_media(app, context.settings.media_directory)
     # The middleware added last runs first.
-    app.add_middleware(CompressionMiddleware, precompressed_paths=PRECOMPRESSED_PATHS)
+    app.add_middleware(CompressionMiddleware)
     install_accounts(app, context)
     app.add_middleware(MetricsMiddleware)
     return app

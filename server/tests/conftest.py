@@ -1,19 +1,15 @@
 import os
-import uuid
 from pathlib import Path
 
 import hypothesis
 import pytest
-from dotenv import dotenv_values
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
 
-from dev.database import create_database_if_missing, drop_database, migrate_database
-from dev.environment import ENV_FILE_PATH
-from sunisle.config import DatabaseSettings, Settings
+from sunisle.config import Settings
 from sunisle.context import Context
 from sunisle.main import create_app
 from sunisle.models import metadata
+from tests.processes import create_temporary_database
 from tests.support import FakeClock, FakeProvider
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -22,20 +18,8 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A migrated database of this run's own, on the server that DATABASE_URL names."""
-    server_url = (
-        os.environ.get("DATABASE_URL")
-        or dotenv_values(ENV_FILE_PATH).get("DATABASE_URL")
-        or "postgresql://"
-    )
-    url = make_url(server_url).set(database=f"sunisle_test_{uuid.uuid4().hex[:12]}")
-    settings = DatabaseSettings(database_url=url.render_as_string(hide_password=False))
-    create_database_if_missing(settings)
-    try:
-        migrate_database(settings)
-        yield settings.database_url
-    finally:
-        drop_database(settings)
+    with create_temporary_database("test") as url:
+        yield url
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import lru_cache
 from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Request, Response
@@ -7,6 +8,7 @@ from fastapi import APIRouter, FastAPI, Request, Response
 from sunisle.alerts.index import EMPTY_INDEX, WarningIndex
 from sunisle.alerts.schemas import Warning
 from sunisle.alerts.service import WARNINGS_CHANNEL, load_warning_index
+from sunisle.compression import compress_body, create_compressed_response
 from sunisle.dependencies import LATITUDE_QUERY, LONGITUDE_QUERY, RequestTime, get_app_context
 from sunisle.errors import (
     DataUnavailableError,
@@ -20,6 +22,9 @@ from sunisle.push.endpoints import get_broadcaster
 from sunisle.push.messages import build_update_message
 
 OVERDUE_KINDS_HEADER = "X-Overdue-Warning-Kinds"
+
+# Every open app polls for the nationwide list, which exceeds 100 kB during a typhoon.
+compress_warnings = lru_cache(maxsize=32)(compress_body)
 
 
 def get_warning_index(app: FastAPI) -> WarningIndex:
@@ -86,9 +91,9 @@ async def list_warnings(
     index = get_warning_index(request.app)
     if index is EMPTY_INDEX:
         raise DataUnavailableError("The warnings have not been loaded from the database yet")
-    return Response(
-        index.serialize_active(now, township_codes),
-        media_type="application/json",
+    return create_compressed_response(
+        request,
+        compress_warnings(index.serialize_active(now, township_codes)),
         headers={
             OVERDUE_KINDS_HEADER: ",".join(index.list_overdue_kinds(now)),
             # The app corrects its clock from the Date header, so no cache may replay it.

@@ -1,10 +1,12 @@
 import gc
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager
 from typing import Any
+from urllib.parse import parse_qsl
 
 from fastapi import APIRouter, FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from fastapi.routing import APIRoute
 from pydantic import BaseModel, ValidationError
 
 from sunisle.alerts.endpoints import get_warning_index
@@ -13,26 +15,31 @@ from sunisle.errors import DataUnavailableError, OutsideCoverageError, describe_
 from sunisle.geography.cells import load_cells
 from sunisle.listener import subscribe
 from sunisle.weather.feeds import WEATHER_CHANNEL
-from sunisle.weather.responses import create_response
+from sunisle.weather.responses import create_conditional_response
 from sunisle.weather.schemas import ForecastPoint, WeatherSnapshot
 from sunisle.weather.service import WeatherService
 
-PRECOMPRESSED_PATHS = frozenset({"/weather", "/forecast-points"})
 NOT_MODIFIED: dict[int | str, dict[str, Any]] = {
     304: {"description": "`If-None-Match` holds the current `ETag`"}
 }
 
 
-class WeatherQuery(BaseModel):
-    """Validated by the route itself: FastAPI's parameter handling costs more than a cache hit."""
+class RequestOnlyRoute(APIRoute):
+    """Passes only the request: FastAPI's parameter handling costs more than a cache hit."""
 
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        return self.endpoint
+
+
+class WeatherQuery(BaseModel):
     lat: Latitude
     lon: Longitude
 
 
 def parse_weather_query(request: Request) -> WeatherQuery:
+    parameters = dict(parse_qsl(request.scope["query_string"].decode("latin-1")))
     try:
-        return WeatherQuery.model_validate(dict(request.query_params.items()))
+        return WeatherQuery.model_validate(parameters)
     except ValidationError as error:
         raise RequestValidationError(error.errors()) from None
 
@@ -68,7 +75,7 @@ def get_weather_service(app: FastAPI) -> WeatherService:
     return service
 
 
-router = APIRouter(tags=["weather"], lifespan=keep_weather_loaded)
+router = APIRouter(tags=["weather"], lifespan=keep_weather_loaded, route_class=RequestOnlyRoute)
 
 
 @router.get(
@@ -82,7 +89,7 @@ async def get_weather(request: Request) -> Response:
     query = parse_weather_query(request)
     warnings = get_warning_index(request.app)
     snapshot = get_weather_service(request.app).get_snapshot(query.lat, query.lon, warnings)
-    return create_response(request, snapshot)
+    return create_conditional_response(request, snapshot)
 
 
 @router.get(
@@ -92,4 +99,6 @@ async def get_weather(request: Request) -> Response:
 )
 async def list_forecast_points(request: Request) -> Response:
     """Peaks, forests, beaches, ports and other named places that have their own forecast."""
-    return create_response(request, get_weather_service(request.app).get_forecast_points())
+    return create_conditional_response(
+        request, get_weather_service(request.app).get_forecast_points()
+    )

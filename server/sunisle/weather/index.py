@@ -23,7 +23,8 @@ R = TypeVar("R", bound=Record)
 class StoredRecord(NamedTuple):
     # An instance of the feed's `indexed_type`.
     record: Record
-    document: str
+    # UTF-8, because one Chinese name makes a `str` take two bytes for every character.
+    document: bytes
     received_at: datetime
 
 

@@ -82,7 +82,7 @@ def remove_wind(forecast: LandForecast) -> None:
 
 @lru_cache(maxsize=SECTION_CACHE_SIZE)
 def build_land_section(
-    documents: tuple[str, ...],
+    documents: tuple[bytes, ...],
     aqi_items: tuple[tuple[date, int], ...],
     hour: datetime,
     is_offshore: bool,

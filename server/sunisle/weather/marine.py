@@ -82,7 +82,7 @@ def is_on_same_coast(location: Location, site: Site, distance_km: float) -> bool
 
 @lru_cache(maxsize=SECTION_CACHE_SIZE)
 def serialize_coastal_forecast(
-    document: str, hour: datetime
+    document: bytes, hour: datetime
 ) -> tuple[CoastalStepRecord | None, bytes]:
     steps = drop_past_steps(CoastalForecast.model_validate_json(document).steps, hour)
     steps_json = MARINE_HOURLY_ADAPTER.dump_json(
@@ -92,7 +92,7 @@ def serialize_coastal_forecast(
 
 
 @lru_cache(maxsize=SECTION_CACHE_SIZE)
-def serialize_tides(document: str, today: date) -> bytes | None:
+def serialize_tides(document: bytes, today: date) -> bytes | None:
     """Includes the last tide before today, from which the curve starts. None if the table ended."""
     tides = TideForecast.model_validate_json(document).tides
     earlier = [tide for tide in tides if tide.time.date() < today]

@@ -13,6 +13,9 @@ from sunisle.weather.schemas import ForecastPeriod, HourlyForecast, MarineForeca
 RETAINED_HISTORY = datetime.timedelta(hours=24)
 # A daily tide table is followed by a whole day of queries for the last tide before today.
 RETAINED_TIDE_HISTORY = datetime.timedelta(hours=48)
+# A lagging replica of the provider can answer with an earlier report. A larger difference means
+# that the stored report has a wrong time.
+MAX_REPLICA_LAG = datetime.timedelta(hours=3)
 
 
 class Record(BaseModel):
@@ -42,6 +45,10 @@ class Observation(Site):
     uv: float | None = None
     rain_mm: float | None = None
     aqi: int | None = None
+
+    def merge_over(self, previous: Self) -> Self:
+        lag = previous.observed_at - self.observed_at
+        return previous if datetime.timedelta(0) < lag <= MAX_REPLICA_LAG else self
 
 
 class StepRecord(HourlyForecast):

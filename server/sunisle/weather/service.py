@@ -21,8 +21,10 @@ from sunisle.weather.responses import CompressedJson, compress_json
 from sunisle.weather.schemas import ForecastPoint
 from sunisle.weather.sites import Location
 from sunisle.weather.snapshot import serialize_snapshot
+from sunisle.weather.warmup import warm_section_caches
 
-MAX_CACHE_BYTES = 32 * 1024 * 1024
+# Holds every land cell while no warning is in force.
+MAX_CACHE_BYTES = 64 * 1024 * 1024
 # Snapshots are computed for the start of a time slot, so one serves the whole slot.
 TIME_SLOT_SECONDS = 300
 # New data outdates every snapshot at once. Spacing the rebuilds keeps latency level under load.
@@ -40,6 +42,14 @@ class CachedSnapshot(NamedTuple):
     document: CompressedJson
 
 
+def get_time_slot(now: datetime) -> int:
+    return int(now.timestamp()) // TIME_SLOT_SECONDS
+
+
+def get_slot_start(time_slot: int) -> datetime:
+    return datetime.fromtimestamp(time_slot * TIME_SLOT_SECONDS, TAIWAN_TIME)
+
+
 async def load_records(session: AsyncSession, feed: WeatherFeed) -> list[StoredRecord]:
     rows = await session.stream(
         select(SiteRecord.data, SiteRecord.received_at)
@@ -47,9 +57,9 @@ async def load_records(session: AsyncSession, feed: WeatherFeed) -> list[StoredR
         .order_by(SiteRecord.site_id)
     )
     return [
-        StoredRecord(feed.indexed_type.model_validate_json(document), document, received_at)
+        StoredRecord(feed.indexed_type.model_validate_json(data), data.encode(), received_at)
         async for batch in rows.partitions(RELOAD_BATCH_SIZE)
-        for document, received_at in batch
+        for data, received_at in batch
     ]
 
 
@@ -89,6 +99,7 @@ class WeatherService:
             self._index = index
             self._generation += 1
             self._forecast_points = None
+        await warm_section_caches(index, get_slot_start(get_time_slot(self._context.clock())))
 
     def get_snapshot(self, lat: float, lon: float, warnings: WarningIndex) -> CompressedJson:
         cell = find_cell(lat, lon)
@@ -97,14 +108,14 @@ class WeatherService:
         key = round(lat, 2), round(lon, 2)
         now = self._context.clock()
         alerts_json = warnings.serialize_active(now, cell.township_codes)
-        time_slot = int(now.timestamp()) // TIME_SLOT_SECONDS
+        time_slot = get_time_slot(now)
         alerts_hash = hash(alerts_json)
         snapshot = self._snapshots.get(key)
         if snapshot is None or self._should_rebuild(snapshot, time_slot, alerts_hash):
             document = serialize_snapshot(
                 self._index,
                 Location(*key, cell),
-                datetime.fromtimestamp(time_slot * TIME_SLOT_SECONDS, TAIWAN_TIME),
+                get_slot_start(time_slot),
                 alerts_json=alerts_json,
                 is_sample_data=self._context.is_sample_data,
             )

@@ -28,7 +28,7 @@ class ForecastSite:
     kind: SourceKind
     received_at: datetime
     # Unparsed records, one per feed that has the site.
-    documents: tuple[str, ...]
+    documents: tuple[bytes, ...]
 
     def describe(self, distance_km: float) -> DataSource:
         return describe_source(self.site, self.kind, distance_km, self.received_at)

@@ -1,20 +1,35 @@
 from datetime import datetime
 
 from sunisle.errors import DataUnavailableError
-from sunisle.weather.current import CurrentConditions
+from sunisle.geography.cells import Cell
+from sunisle.weather.current import CurrentConditions, Sourced, Wind
 from sunisle.weather.index import WeatherIndex
 from sunisle.weather.land import LandSection, build_land_section, select_forecast_site
-from sunisle.weather.marine import build_marine_section, is_offshore
+from sunisle.weather.marine import MarineSection, build_marine_section, is_offshore
 from sunisle.weather.schemas import DataSource, DataSources, SnapshotSummary
-from sunisle.weather.sites import Location
+from sunisle.weather.sites import ForecastSite, Location
 
 ATTRIBUTION = "資料來源：交通部中央氣象署、環境部（政府資料開放授權條款第1版）"
 SAMPLE_ATTRIBUTION = "Sample data"
+# An islet such as Pengjia has a station, but is too small to have a land cell.
+MAX_ISLET_STATION_DISTANCE_KM = 1
 
 # The lists are serialized once per forecast site and spliced into each cell's summary.
 SNAPSHOT_TEMPLATE = (
     b'%b,"alerts":%b,"hourly":%b,"periods":%b,"daily":%b,"marineHourly":%b,"tides":%b}'
 )
+
+
+def get_land_section(
+    index: WeatherIndex, forecast: ForecastSite, cell: Cell, now: datetime
+) -> LandSection:
+    air_quality = index.air_quality_forecasts.get(cell.township.county_code)
+    return build_land_section(
+        forecast.documents,
+        tuple(air_quality.aqi_by_date.items()) if air_quality else (),
+        now.replace(minute=0),
+        is_offshore(cell),
+    )
 
 
 def find_land_forecast(
@@ -24,14 +39,15 @@ def find_land_forecast(
     if selection is None:
         return LandSection(), None
     forecast, distance_km = selection
-    air_quality = index.air_quality_forecasts.get(location.cell.township.county_code)
-    section = build_land_section(
-        forecast.documents,
-        tuple(air_quality.aqi_by_date.items()) if air_quality else (),
-        now.replace(minute=0),
-        is_offshore(location.cell),
-    )
-    return section, forecast.describe(distance_km)
+    return get_land_section(index, forecast, location.cell, now), forecast.describe(distance_km)
+
+
+def select_wind(
+    location: Location, current: CurrentConditions, marine: MarineSection
+) -> Sourced[Wind]:
+    wind = current.get_wind()
+    is_on_islet = wind.source and wind.source.distance_km <= MAX_ISLET_STATION_DISTANCE_KM
+    return marine.wind if is_offshore(location.cell) and not is_on_islet else wind
 
 
 def get_fetched_at(
@@ -58,7 +74,7 @@ def serialize_snapshot(
     current = CurrentConditions(index, location, land, forecast_source, now)
     temperature = current.get_temperature()
     humidity = current.get_humidity()
-    wind, wind_source = marine.wind if is_offshore(location.cell) else current.get_wind()
+    wind, wind_source = select_wind(location, current, marine)
     rain = current.get_rain()
     uv = current.get_uv()
     aqi = current.get_aqi()

@@ -1,12 +1,6 @@
 """A real Celery worker, with the test database as its broker and the stand-in as its provider."""
 
-import os
-import signal
-import subprocess
-import sys
-from contextlib import contextmanager
 from datetime import timedelta
-from pathlib import Path
 
 import pytest
 from celery import beat
@@ -14,18 +8,22 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import func, select, text
 
 from dev.environment import STAND_IN_API_KEY
+from sunisle.alerts.models import EpisodeRecord
 from sunisle.database_broker import DELETE_DELIVERED_MESSAGES_TASK
 from sunisle.ingestion.models import FeedStatus
 from sunisle.ingestion.tasks import INGEST_FEED_TASK
 from sunisle.tasks import create_worker
 from sunisle.weather.models import SiteRecord
+from tests.alerts.replies import RAIN
+from tests.processes import create_environment, run_module
 from tests.support import simulate_database_outage, wait_until
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
 TIMEOUT_SECONDS = 90
 BUOYS = "O-B0076-001"
 BUOY_COUNT = 19
 AIR_QUALITY = "aqf_p_01"
+# The stand-in reports a rain advisory for these counties.
+YILAN, KEELUNG = "10002", "10017"
 
 
 @pytest.fixture
@@ -43,23 +41,24 @@ def execute(context, statement):
         return result.scalar() if result.returns_rows else None
 
 
-@contextmanager
 def run_worker(context):
-    environment = {
-        **os.environ,
-        "DATABASE_URL": context.settings.database_url,
-        "CELERY_BROKER_URL": "",
-        "CWA_API_KEY": STAND_IN_API_KEY,
-    }
-    command = [sys.executable, "-m", "celery", "-A", "dev.worker", "worker", "--concurrency", "1"]
-    process = subprocess.Popen(
-        command, cwd=SERVER_DIRECTORY, env=environment, start_new_session=True
+    environment = create_environment(context.settings) | {"CWA_API_KEY": STAND_IN_API_KEY}
+    return run_module(["celery", "-A", "dev.worker", "worker", "--concurrency=1"], environment)
+
+
+def kill_worker_before_it_writes(context, celery, feed_id, table_name):
+    """The table lock stops the worker after it has written the feed's status."""
+    blocked_query = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
     )
-    try:
-        yield
-    finally:
-        os.killpg(process.pid, signal.SIGKILL)
-        process.wait()
+    with context.database.engine.begin() as connection:
+        connection.execute(text(f"LOCK TABLE {table_name} IN SHARE MODE"))
+        celery.send_task(INGEST_FEED_TASK, [feed_id])
+        with run_worker(context):
+            wait_until(lambda: execute(context, blocked_query), TIMEOUT_SECONDS)
+    # Waits until PostgreSQL has ended the killed worker's transaction.
+    execute(context, select(func.pg_advisory_xact_lock(func.hashtext(feed_id))))
 
 
 def count_records(context, feed_id):
@@ -101,20 +100,20 @@ def test_worker_resumes_after_a_database_outage(context, celery):
 
 
 def test_killed_worker_leaves_no_partial_data(context, celery, session):
-    blocked_query = text(
-        "SELECT count(*) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-    )
-    # The lock stops the worker after it has written the status and before it writes the records.
-    session.execute(text("LOCK TABLE site_records IN SHARE MODE"))
-    celery.send_task(INGEST_FEED_TASK, [BUOYS])
+    kill_worker_before_it_writes(context, celery, BUOYS, "site_records")
+
+    assert (count_records(context, BUOYS), session.get(FeedStatus, BUOYS)) == (0, None)
+
+
+def test_warnings_of_a_killed_worker_are_stored_once_by_the_next(context, celery, session):
+    kill_worker_before_it_writes(context, celery, RAIN, "warning_episodes")
+    celery.send_task(INGEST_FEED_TASK, [RAIN])
 
     with run_worker(context):
-        wait_until(lambda: execute(context, blocked_query), TIMEOUT_SECONDS)
+        status = wait_until(lambda: session.get(FeedStatus, RAIN), TIMEOUT_SECONDS)
 
-    session.rollback()
-    execute(context, select(func.pg_advisory_xact_lock(func.hashtext(BUOYS))))
-    assert (count_records(context, BUOYS), session.get(FeedStatus, BUOYS)) == (0, None)
+    county_codes = session.scalars(select(EpisodeRecord.scope).order_by(EpisodeRecord.scope)).all()
+    assert (status.revision, county_codes) == (1, [YILAN, KEELUNG])
 
 
 def test_only_delivered_messages_are_deleted_from_the_broker(context, celery):

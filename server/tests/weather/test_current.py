@@ -168,3 +168,22 @@ def test_aqi_comes_from_the_nearest_station_with_a_value(publish, get_snapshot):
     publish("aqx_p_432", [build_air_quality_row(""), farther])
 
     assert get_snapshot()["aqi"] == 43
+
+
+@pytest.mark.parametrize(("time", "expected_temp_c"), [("03:00", 25.4), ("00:00", 20)])
+def test_earlier_report_replaces_the_stored_one_only_beyond_the_replica_lag(
+    publish, get_snapshot, clock, time, expected_temp_c
+):
+    clock.set("2026-09-24 02:00")
+    publish(STATIONS, wrap_stations(build_station(time="2026-09-24 04:00")))
+
+    publish(STATIONS, wrap_stations(build_station(time=f"2026-09-24 {time}", AirTemperature="20")))
+
+    assert get_snapshot()["tempC"] == expected_temp_c
+
+
+def test_islet_without_a_land_cell_gets_the_wind_of_its_station(publish, get_snapshot):
+    pengjia_islet = (25.63, 122.08)
+    publish(STATIONS, wrap_stations(build_station("彭佳嶼", pengjia_islet)))
+
+    assert get_snapshot(pengjia_islet)["windKph"] == 7.2
