@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePendingAction } from '../hooks/usePendingAction';
 import { useStores } from '../hooks/useStores';
 import { Button } from './Button';
 import { Note } from './Note';
@@ -44,7 +45,7 @@ export function UseLocationButton({
   variant = 'secondary',
 }: UseLocationButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [isLocating, setIsLocating] = useState(false);
+  const [locate, isLocating] = usePendingAction(onPress);
   return (
     <Button
       label={t(
@@ -53,10 +54,7 @@ export function UseLocationButton({
       icon="near-me"
       variant={variant}
       isBusy={isLocating}
-      onPress={() => {
-        setIsLocating(true);
-        void onPress().finally(() => setIsLocating(false));
-      }}
+      onPress={locate}
     />
   );
 }

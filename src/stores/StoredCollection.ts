@@ -14,7 +14,7 @@ import type { RootStore } from './RootStore';
  */
 export class StoredCollection<Value> {
   private readonly records = observable.map<string, Value>({}, { deep: false });
-  private readonly writeMutex = new Mutex();
+  private readonly mutex = new Mutex();
   private readonly repository: Repository<Value>;
 
   constructor(
@@ -40,11 +40,14 @@ export class StoredCollection<Value> {
     return this.records.get(id) ?? null;
   }
 
-  async load(): Promise<void> {
-    const records = await this.repository.getMany(
-      await this.repository.listIds(),
-    );
-    runInAction(() => this.records.replace(records));
+  /** Writes wait for it, so that none builds on the records that it replaces. */
+  load(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const records = await this.repository.getMany(
+        await this.repository.listIds(),
+      );
+      runInAction(() => this.records.replace(records));
+    });
   }
 
   save(id: string, value: Value): Promise<boolean> {
@@ -72,7 +75,7 @@ export class StoredCollection<Value> {
 
   private async runWrite(write: () => Promise<void>): Promise<boolean> {
     try {
-      await this.writeMutex.runExclusive(write);
+      await this.mutex.runExclusive(write);
       return true;
     } catch {
       this.root.toasts.showError(this.root.i18n.t('common.saveFailed'));

@@ -63,6 +63,25 @@ it('shows a missing UV index as no data', async () => {
   expect(screen.getByLabelText('UV · — · No data')).toBeOnTheScreen();
 });
 
+it('shows a missing wind as no data', async () => {
+  services.api.respond(
+    '/weather',
+    createSnapshot({ windKph: null, windDirectionDeg: null }),
+  );
+
+  await renderApp(stores);
+
+  expect(screen.getByLabelText('Wind · — · km/h · No data')).toBeOnTheScreen();
+});
+
+it('never shows a high below the current temperature', async () => {
+  services.api.respond('/weather', createSnapshot({ tempC: 31 }));
+
+  await renderApp(stores);
+
+  expect(screen.getByText('Feels like 30° · H 31° L 24°')).toBeOnTheScreen();
+});
+
 it('labels sample data', async () => {
   services.api.respond('/weather', createSnapshot({ isSampleData: true }));
 

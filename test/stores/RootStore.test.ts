@@ -1,5 +1,6 @@
+import { when } from 'mobx';
 import { createFakeServices } from '../support/fakeServices';
-import { loadOnboardedStores } from '../support/renderApp';
+import { loadOnboardedStores, loadStores } from '../support/renderApp';
 import { LONGAN_SCHOOL } from '../support/schools';
 import { createSnapshot } from '../support/snapshots';
 import { createWarning, flushPromises } from '../support/warnings';
@@ -27,6 +28,20 @@ describe('clearing local data', () => {
     await refresh;
 
     expect(await services.storage.getAllKeys()).toEqual([]);
+  });
+
+  it('does not restore the settings through a write made while reloading', async () => {
+    await stores.settings.update({ windUnit: 'knots' });
+    jest
+      .spyOn(services.storage, 'getMany')
+      .mockImplementationOnce(() => flushPromises().then(() => ({})));
+
+    const clearing = stores.clearLocalData();
+    await when(() => stores.status === 'loading');
+    await stores.settings.update({ pushToken: 'late' });
+    await clearing;
+
+    expect((await loadStores(services)).settings.current.windUnit).toBe('kph');
   });
 
   it('removes the notifications, which name saved places', async () => {

@@ -6,7 +6,6 @@ export const common = {
   clear: 'Clear',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

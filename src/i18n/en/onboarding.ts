@@ -4,11 +4,11 @@ export const onboarding = {
   notNow: 'Not now',
   location: {
     title: 'The weather where you are',
-    text: 'Your location finds the nearest station, schools and clinics.',
+    text: 'Sunisle uses your location to find nearby stations, schools and clinics.',
   },
   privacy: {
     title: 'No account, no tracking',
-    text: 'Only a position rounded to about 1 km goes to our server. What you save stays on this phone.',
+    text: 'Only a position rounded to about 1\u00A0km goes to our server. What you save stays on this phone.',
   },
   notifications: {
     title: 'Hear about warnings',

@@ -63,7 +63,7 @@ export const settings = {
     },
     privacy: {
       title: 'Privacy',
-      text: 'There is no account. What you save stays on this phone, and our server receives only positions rounded to about 1 km. The map’s provider sees the area that you view.',
+      text: 'There is no account. What you save stays on this phone, and our server receives only positions rounded to about 1\u00A0km. The map’s provider sees the area that you view.',
     },
     content: {
       title: 'Articles, tips and fish ranges',

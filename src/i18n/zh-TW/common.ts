@@ -8,7 +8,6 @@ export const common: typeof english = {
   clear: '清除',
   delete: '刪除',
   done: '完成',
-  edit: '編輯',
   remove: '移除',
   retry: '重試',
   save: '儲存',

@@ -14,7 +14,7 @@ export const onboarding: typeof english = {
   },
   notifications: {
     title: '警特報通知',
-    tagline: '豪大雨、颱風、地震，不漏接。',
+    tagline: '豪大雨、颱風、地震，主動提醒你。',
   },
   places: {
     title: '只通知你在意的地方',

@@ -35,7 +35,7 @@ export const warnings: typeof english = {
     here: '這裡目前沒有警特報',
     elsewhere: '其他地區 {{total}} 則',
     title: '全臺目前沒有警特報',
-    message: '加入學校、漁業地點或行程，警特報涵蓋這些地點時，晴嶼就會通知你。',
+    message: '加入學校、漁點或行程，警特報涵蓋這些地點時，晴嶼就會通知你。',
   },
   sections: {
     savedPlaces: '你關注的地點',

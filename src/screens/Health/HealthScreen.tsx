@@ -51,7 +51,7 @@ export const HealthScreen = observer(function HealthScreen({
       actions={
         <>
           <IconButton
-            icon="hospital-building"
+            icon="hospital-box-outline"
             label={t('health.findCare')}
             onPress={openMedicalMap}
           />

@@ -58,17 +58,18 @@ function MedicalPlaceRow({
   const { colors } = useTheme();
   const openUrl = useOpenUrl();
   const { name, category, distanceKm, phone } = place;
+  const details = joinParts(
+    t(`medical.categories.${category}`),
+    formatDistance(distanceKm),
+    phone === null && t('medical.noPhone'),
+  );
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
           icon={CATEGORY_ICONS[category]}
           title={name}
-          subtitle={joinParts(
-            t(`medical.categories.${category}`),
-            formatDistance(distanceKm),
-            phone === null ? t('medical.noPhone') : showsPhone && phone,
-          )}
+          subtitle={showsPhone && phone ? `${details}\n${phone}` : details}
           trailing={null}
           onPress={onSelect && (() => onSelect(place))}
         />

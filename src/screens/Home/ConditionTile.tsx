@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import type { IndexBand } from '../../domain/indexLevels';
-import { joinParts } from '../../i18n/formatter';
+import { MISSING_VALUE, joinParts } from '../../i18n/formatter';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -13,7 +14,8 @@ interface ConditionTileProps {
   title: string;
   value: string;
   unit?: string;
-  detail: string;
+  /** Without it, a missing `value` is explained as no data. */
+  detail: string | false;
   /** Beside the value. */
   picture?: ReactNode;
   /** At the bottom. */
@@ -29,10 +31,12 @@ export function ConditionTile({
   picture,
   children,
 }: ConditionTileProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const text = detail || (value === MISSING_VALUE && t('common.noData'));
   return (
     <Card
-      accessibilityLabel={joinParts(title, value, unit, detail)}
+      accessibilityLabel={joinParts(title, value, unit, text)}
       style={styles.tile}
     >
       <View style={styles.row}>
@@ -49,7 +53,7 @@ export function ConditionTile({
         {picture}
       </View>
       <AppText variant="detail" style={styles.detail}>
-        {detail}
+        {text}
       </AppText>
       {children}
     </Card>

@@ -66,7 +66,6 @@ export const ConditionTiles = observer(function ConditionTiles({
   const isBelowPeakUv = peakUv !== null && peakUv > (uv ?? 0);
   const { sunrise, sunset } = getSunTimes(place, today);
   const moon = getMoon(now);
-  const noData = t('common.noData');
 
   return (
     <TileGrid>
@@ -75,7 +74,7 @@ export const ConditionTiles = observer(function ConditionTiles({
         title={t('weather.uv')}
         value={formatNumber(uv)}
         detail={joinParts(
-          uvBand ? t(`weather.uvLevels.${uvBand.level}`) : noData,
+          uvBand ? t(`weather.uvLevels.${uvBand.level}`) : t('common.noData'),
           isBelowPeakUv && t('home.peakUv', { uv: formatNumber(peakUv) }),
         )}
       >
@@ -86,7 +85,7 @@ export const ConditionTiles = observer(function ConditionTiles({
         title={t('home.airQuality')}
         value={formatNumber(aqi)}
         unit={t('weather.aqi')}
-        detail={aqiBand ? t(`weather.aqiLevels.${aqiBand.level}`) : noData}
+        detail={aqiBand !== null && t(`weather.aqiLevels.${aqiBand.level}`)}
       >
         <BandScale bands={AQI_BANDS} current={aqiBand} />
       </ConditionTile>
@@ -96,9 +95,8 @@ export const ConditionTiles = observer(function ConditionTiles({
         value={formatWindValue(windKph, isWindLowerBound)}
         unit={windUnitLabel}
         detail={
-          windDirectionDeg === null
-            ? ''
-            : t(`weather.windDirections.${getCompassPoint(windDirectionDeg)}`)
+          windDirectionDeg !== null &&
+          t(`weather.windDirections.${getCompassPoint(windDirectionDeg)}`)
         }
         picture={
           windDirectionDeg !== null && <WindArrow fromDeg={windDirectionDeg} />
@@ -109,9 +107,8 @@ export const ConditionTiles = observer(function ConditionTiles({
         title={t('weather.humidity')}
         value={formatPercent(humidityPercent)}
         detail={
-          rainMm === null
-            ? ''
-            : t('home.recentRain', { amount: formatNumber(rainMm, 1) })
+          rainMm !== null &&
+          t('home.recentRain', { amount: formatNumber(rainMm, 1) })
         }
       />
       <ConditionTile
@@ -119,7 +116,7 @@ export const ConditionTiles = observer(function ConditionTiles({
         title={t('home.sunrise')}
         value={sunrise === null ? MISSING_VALUE : formatTime(sunrise)}
         detail={
-          sunset === null ? '' : t('home.sunset', { time: formatTime(sunset) })
+          sunset !== null && t('home.sunset', { time: formatTime(sunset) })
         }
       />
       <ConditionTile

@@ -74,7 +74,7 @@ const ServiceTile = observer(function ServiceTile({
         icon={icon}
         title={t(`common.services.${service}`)}
         text={line}
-        maxLineCount={3}
+        maxLineCount={4}
         onPress={() => navigation.navigate(route)}
       />
     </ServiceTheme>

@@ -27,6 +27,7 @@ export function SettingChoice<Option extends string>({
     <FormField label={label}>
       <View
         role="radiogroup"
+        aria-label={label}
         style={[styles.track, { backgroundColor: colors.inset }]}
       >
         {options.map((option) => {

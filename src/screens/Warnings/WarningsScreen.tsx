@@ -14,6 +14,7 @@ import { formatTownship, getTownship } from '../../domain/townships';
 import { listAffectedPlaceNames } from '../../domain/warningDelivery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLanguage } from '../../hooks/useLanguage';
+import { usePendingAction } from '../../hooks/usePendingAction';
 import { useStores } from '../../hooks/useStores';
 import { useWarningFormatter } from '../../hooks/useWarningFormatter';
 import type { ScreenProps } from '../../navigation/routes';
@@ -88,6 +89,7 @@ const EmptyList = observer(function EmptyList() {
   const { t } = useTranslation();
   const { warnings } = useStores();
   const problem = useCheckProblem();
+  const [retry, isRetrying] = usePendingAction(() => warnings.refresh());
   if (problem) {
     return (
       <EmptyState
@@ -100,7 +102,8 @@ const EmptyList = observer(function EmptyList() {
         <Button
           label={t('common.retry')}
           icon="refresh"
-          onPress={() => warnings.refresh()}
+          isBusy={isRetrying}
+          onPress={retry}
         />
       </EmptyState>
     );

@@ -77,6 +77,17 @@ describe('banner', () => {
     expect(screen.queryByText(/No warnings/)).toBeNull();
   });
 
+  it('does not say "No warnings" from the check before a long suspension', async () => {
+    await renderWithWarnings([]);
+    services.api.respond('/warnings', () => new Promise(() => {}));
+    services.device.time = Date.parse(getTimeAfterHours(8));
+
+    act(() => services.device.emitResume());
+    await flushUpdates();
+
+    expect(screen.getByText('Checking for warnings…')).toBeOnTheScreen();
+  });
+
   it('names the kinds whose feed is overdue', async () => {
     services.api.respond('/warnings', [], {
       'x-overdue-warning-kinds': 'heavy_rain,earthquake',
@@ -115,6 +126,17 @@ describe('list', () => {
       'Advisory: Heavy rain advisory, Longan Elementary, Until today 15:40',
       'Advisory: Heavy rain advisory, Yilan County: Yilan City, Until today 15:40',
     ]);
+  });
+
+  it('shows that a retry is under way', async () => {
+    services.api.isOffline = true;
+    await renderWithWarnings([], 'Warnings');
+    services.api.isOffline = false;
+    services.api.respond('/warnings', () => new Promise(() => {}));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeBusy();
   });
 
   it('says that there are no warnings after a retry succeeds', async () => {
