@@ -1,5 +1,6 @@
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../src/components/Button';
 import { Dialog } from '../src/components/Dialog';
@@ -12,6 +13,7 @@ import {
   type Scenario,
 } from './scenarios';
 import type { FakePushService } from './standIns/FakePushService';
+import { systemLog } from './standIns/systemLog';
 import { WarningControls } from './WarningControls';
 
 export const ScenarioPanel = observer(function ScenarioPanel({
@@ -21,6 +23,15 @@ export const ScenarioPanel = observer(function ScenarioPanel({
 }) {
   const [isOpen, setIsOpen] = useState(false);
   const refresh = useRefresh();
+  // The dialog would cover a new notification.
+  useEffect(
+    () =>
+      reaction(
+        () => systemLog.notifications.length,
+        () => setIsOpen(false),
+      ),
+    [],
+  );
   return (
     <>
       <View style={styles.opener}>
