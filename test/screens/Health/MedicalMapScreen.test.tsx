@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../src/domain/taiwanTime';
 import { DAAN_POSITION, createFakeServices } from '../../support/fakeServices';
-import { createMedicalPlace } from '../../support/medicalPlaces';
 import { pressControl } from '../../support/interactions';
+import { createMedicalPlace } from '../../support/medicalPlaces';
 import {
   loadOnboardedStores,
   loadStores,
