@@ -8,7 +8,7 @@ async function createSpot(page: Page): Promise<void> {
   await launchOnboardedApp(page);
   await page.getByRole('button', { name: /^Fisheries/ }).click();
   await page.getByRole('button', { name: 'Add a spot' }).click();
-  await page.getByRole('button', { name: 'Search or pick on the map' }).click();
+  await page.getByRole('button', { name: 'Choose a place' }).click();
   await page.getByRole('searchbox').fill('八斗子');
   await page
     .getByRole('button', { name: /^Badouzi Fishing Port/ })

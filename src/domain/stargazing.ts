@@ -1,9 +1,10 @@
 import { getMoonPosition, getMoonTimes, getTimes } from 'suncalc';
-import { getMoon, type Moon } from './astronomy';
+import { getMoon, isSunDown, type Moon } from './astronomy';
 import type { Coordinates } from './coordinates';
 import { findValuesAt } from './stopForecast';
 import { addDays, parseTaiwanTime } from './taiwanTime';
 import type { TripStop } from './trip';
+import { getStopTime } from './tripSchedule';
 import {
   findDay,
   findStepAt,
@@ -46,8 +47,12 @@ const CLOUD_CLASSES: Record<Condition, CloudClass> = {
   snow: 'overcast',
 };
 
-function getViewingTime({ date, time }: TripStop): number {
-  return parseTaiwanTime(date, time ?? DEFAULT_VIEWING_TIME);
+/** The stop's time when that is at night, else the evening of its date. */
+function getViewingTime(stop: TripStop): number {
+  const time = getStopTime(stop);
+  return stop.time !== null && isSunDown(stop, time)
+    ? time
+    : parseTaiwanTime(stop.date, DEFAULT_VIEWING_TIME);
 }
 
 /** Only the coastal forecast has a percentage; inland the cover follows from the condition. */
@@ -93,9 +98,9 @@ function getMoonVisibility(
   };
 }
 
-/** The night of `stop`; a time before noon belongs to the night that began the day before. */
+/** The night of `stop`; a time before sunrise belongs to the night that began the day before. */
 export function getNightSky(stop: TripStop): NightSky | null {
-  const isMorning = stop.time !== null && stop.time < NOON;
+  const isMorning = getViewingTime(stop) < parseTaiwanTime(stop.date, NOON);
   const eveningDate = addDays(stop.date, isMorning ? -1 : 0);
   const noonBefore = new Date(parseTaiwanTime(eveningDate, NOON));
   const noonAfter = new Date(parseTaiwanTime(addDays(eveningDate, 1), NOON));

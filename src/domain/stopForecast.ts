@@ -23,6 +23,14 @@ import {
 /** Today included. Also the horizon to assume without a snapshot. */
 const MAX_HORIZON_DAYS = 14;
 
+const HAZARDOUS_CONDITIONS: readonly Condition[] = [
+  'afternoon_thunderstorm',
+  'thunderstorm',
+  'fog',
+  'sleet',
+  'snow',
+];
+
 export interface ForecastValues {
   /** What the values cover: the stop's hour, the half day around it, or its date. */
   span:
@@ -161,6 +169,11 @@ export function getStopForecast(
         status: 'beyondHorizon',
         availableDate: addDays(stop.date, 1 - horizonDays),
       };
+}
+
+/** True for a condition that matters too much to show only as a symbol. */
+export function isHazardous(condition: Condition | null): boolean {
+  return condition !== null && HAZARDOUS_CONDITIONS.includes(condition);
 }
 
 /** True when a mountain stop has its township's forecast, which describes the valley. */

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../support/interactions';
 import { createFakeServices } from '../support/fakeServices';
+import { pressControl } from '../support/interactions';
 import { createDays, createSnapshot } from '../support/snapshots';
 import {
   addStop,

@@ -62,3 +62,21 @@ describe('getCloudCover', () => {
     expect(getCloudCover(createStop(), snapshot, NOW)).toBeNull();
   });
 });
+
+describe('a stop that is reached in daylight', () => {
+  const stop = createStop({ activity: 'stargazing', time: '10:00' });
+
+  it('gets the coming night', () => {
+    expect(formatHour(getNightSky(stop).darkStartTime)).toBe('07-15 20');
+  });
+
+  it("gets that night's cloud cover", () => {
+    const hourly = createHours({ condition: 'clear' });
+    hourly[36].condition = 'overcast';
+
+    expect(getCloudCover(stop, createSnapshot({ hourly }), NOW)).toEqual({
+      kind: 'estimate',
+      cloudClass: 'overcast',
+    });
+  });
+});

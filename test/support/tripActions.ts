@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl } from './interactions';
 import { createFakeServices } from './fakeServices';
+import { pressControl } from './interactions';
 import { FORECAST_POINTS } from './places';
 import { flushUpdates, loadOnboardedStores, renderApp } from './renderApp';
 

@@ -6,14 +6,16 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
-import { AppText } from '../AppText';
+import { AppText, useTextStyle } from '../AppText';
 import { findNearestIndex, type Position } from './geometry';
 
 /** A drag must move this far sideways before it moves this far vertically. */
 const DRAG_THRESHOLD = 8;
 const DOT_SIZE = 13;
+const LABEL_PADDING = 3;
 
 interface ChartReadoutProps {
   positions: readonly (Position & { text: string })[];
@@ -34,6 +36,9 @@ export function ChartReadout({
   children,
 }: ChartReadoutProps): ReactElement {
   const { colors } = useTheme();
+  const { lineHeight = 0 } = useTextStyle('label');
+  // Large text wraps at some points only, which would move the chart during a drag.
+  const minHeight = (useIsCompact() ? 2 : 1) * lineHeight + 2 * LABEL_PADDING;
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const selectNearest = ({ x }: { x: number }): void =>
     setTouchedIndex(findNearestIndex(positions, x));
@@ -55,7 +60,7 @@ export function ChartReadout({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
         {/* Two spacers share the free width, which keeps the label over the cursor and inside the chart. */}
-        <View style={styles.labelRow}>
+        <View style={[styles.labelRow, { minHeight }]}>
           <View style={{ flexGrow: x }} />
           <View style={[styles.label, { backgroundColor: colors.text }]}>
             <AppText variant="label" color={colors.card} align="center">
@@ -96,11 +101,11 @@ export function ChartReadout({
 }
 
 const styles = StyleSheet.create({
-  labelRow: { flexDirection: 'row' },
+  labelRow: { flexDirection: 'row', alignItems: 'flex-end' },
   label: {
     flexShrink: 1,
     paddingHorizontal: SPACE.md,
-    paddingVertical: 3,
+    paddingVertical: LABEL_PADDING,
     borderRadius: RADIUS.inset,
   },
   plot: { pointerEvents: 'none' },

@@ -1,9 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { WeatherDisc } from './WeatherSymbol';
 import {
   getUpcomingDays,
   type DailyForecast,
@@ -15,10 +12,13 @@ import { useStores } from '../../hooks/useStores';
 import { formatPercent, joinParts } from '../../i18n/formatter';
 import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
 import {
   TemperatureRangeBar,
   type TemperatureRange,
 } from './TemperatureRangeBar';
+import { WeatherDisc } from './WeatherSymbol';
 
 const DAY_COUNT = 7;
 

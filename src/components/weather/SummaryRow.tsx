@@ -4,7 +4,7 @@ import { SPACE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 
-const MIN_TEXT_WIDTH = 110;
+const MIN_TEXT_WIDTH = 90;
 
 interface SummaryRowProps {
   title: string;

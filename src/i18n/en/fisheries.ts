@@ -65,7 +65,7 @@ export const fisheries = {
       short: 'Cold forecast',
       summary: 'Air forecast to fall to {{temperature}} {{when}}',
       summaryWithOnset:
-        'Cold forecast {{onset}}, falling to {{temperature}} {{when}}',
+        'Air forecast below range {{onset}}, and down to {{temperature}} {{when}}',
       advice:
         'That is below the indicative range for {{names}}. Check the water, put up windbreaks and feed less.',
     },
@@ -129,11 +129,11 @@ export const fisheries = {
     newTitle: 'New spot',
     editTitle: 'Edit spot',
     position: 'Position',
-    choosePosition: 'Search or pick on the map',
+    choosePosition: 'Choose a place',
     changePosition: 'Change position',
     map: 'Map of the spot',
     name: 'Spot name',
-    namePlaceholder: 'e.g. Badouzi breakwater',
+    namePlaceholder: 'e.g. Badouzi',
     type: 'Activity',
     species: 'Species',
     speciesCount: '{{selectedCount}} of {{maxSpeciesCount}}',

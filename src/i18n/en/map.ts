@@ -3,6 +3,6 @@ export const map = {
   cluster_other: '{{count}} places',
   userPosition: 'Your position',
   pickedPosition: 'Chosen position',
-  pickHint: 'Tap the map to drop a pin',
+  pickHint: 'Tap to drop a pin',
   unavailable: "The map isn't available on this phone.",
 };

@@ -40,7 +40,7 @@ export const trips = {
     newTitle: 'New trip',
     editTitle: 'Edit trip',
     name: 'Trip name',
-    namePlaceholder: 'e.g. Hehuanshan weekend',
+    namePlaceholder: 'e.g. Alishan hike',
     activity: 'Activity',
     dates: 'Dates',
     startDate: 'Start',
@@ -105,6 +105,7 @@ export const trips = {
     townBelow:
       'This forecast is for {{name}}, the town below. Expect more cold and wind higher up.',
     observed: 'Measured {{temperature}} {{time}} at {{source}}',
+    hazard: '{{condition}} forecast',
     outlook: 'Outlook',
     cloud: 'Cloud',
     cloudEstimate: 'Cloud (est.)',

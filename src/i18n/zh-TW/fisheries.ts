@@ -56,7 +56,8 @@ export const fisheries: typeof english = {
     coldSnap: {
       short: '預報有低溫',
       summary: '預報{{when}}氣溫降到 {{temperature}}',
-      summaryWithOnset: '預報{{onset}}起偏冷，{{when}}氣溫降到 {{temperature}}',
+      summaryWithOnset:
+        '預報{{onset}}起氣溫低於適溫，{{when}}降到 {{temperature}}',
       advice: '低於{{names}}的參考適溫。請留意水溫、搭設防風棚並減少投餌。',
     },
     origin: '依預報推算，並非官方警特報。',
@@ -116,7 +117,7 @@ export const fisheries: typeof english = {
     changePosition: '更改位置',
     map: '漁點地圖',
     name: '漁點名稱',
-    namePlaceholder: '例如：八斗子防波堤',
+    namePlaceholder: '例如：八斗子',
     type: '類型',
     species: '魚種',
     speciesCount: '已選 {{selectedCount}}／{{maxSpeciesCount}}',

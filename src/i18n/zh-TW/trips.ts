@@ -40,7 +40,7 @@ export const trips: typeof english = {
     newTitle: '新增行程',
     editTitle: '編輯行程',
     name: '行程名稱',
-    namePlaceholder: '例如：合歡山週末行',
+    namePlaceholder: '例如：阿里山行',
     activity: '活動類型',
     dates: '日期',
     startDate: '出發',
@@ -101,6 +101,7 @@ export const trips: typeof english = {
     townBelow:
       '附近沒有山區預報點，這是山下{{name}}的預報，山上會更冷、風更大。',
     observed: '{{time}} 實測 {{temperature}}：{{source}}',
+    hazard: '請留意預報：{{condition}}',
     outlook: '天氣',
     cloud: '雲量',
     cloudEstimate: '雲量推估',
@@ -137,7 +138,7 @@ export const trips: typeof english = {
     townBelow: '此為山下鄉鎮的預報',
   },
   picker: {
-    search: '搜尋景點、鄉鎮或學校',
+    search: '搜尋景點或鄉鎮',
     map: '選擇地點的地圖',
     usePin: '使用這個位置',
     clearPin: '回到清單',

@@ -1,4 +1,8 @@
-import { getStopForecast, type StopWeather } from '../../domain/stopForecast';
+import {
+  getStopForecast,
+  hasTownForecast,
+  type StopWeather,
+} from '../../domain/stopForecast';
 import type { Trip, TripStop } from '../../domain/trip';
 import { findNextStop } from '../../domain/tripSchedule';
 import { isWeatherOutdated } from '../../domain/weather';
@@ -7,8 +11,9 @@ import { useStores } from '../../hooks/useStores';
 import { getRemoteData } from '../../stores/RemoteCache';
 
 /**
- * The next stop of `trip` and its weather. A summary has no room to state the
- * data's age, so outdated weather is null. The caller must be an `observer`.
+ * The next stop of `trip` and its weather. A summary has no room for a caveat,
+ * so outdated weather is null, as is a valley's for a mountain stop. The caller
+ * must be an `observer`.
  */
 export function useNextStopWeather(trip: Trip | null): {
   stop: TripStop | null;
@@ -17,7 +22,12 @@ export function useNextStopWeather(trip: Trip | null): {
   const { now } = useStores().clock;
   const stop = trip && findNextStop(trip, now);
   const snapshot = getRemoteData(useSnapshot(stop));
-  if (!stop || !snapshot || isWeatherOutdated(snapshot, now)) {
+  if (
+    !stop ||
+    !snapshot ||
+    isWeatherOutdated(snapshot, now) ||
+    hasTownForecast(stop, snapshot)
+  ) {
     return { stop, weather: null };
   }
   const forecast = getStopForecast(stop, snapshot, now);

@@ -114,10 +114,10 @@ function createTripFormatter(
     });
   }
 
-  function formatWaves(stop: TripStop, { waveM }: StopSea): string | null {
+  function formatWaves(stop: TripStop, { waveM }: StopSea): string {
     const key = stop.time === null ? 'highestWaves' : 'waves';
     return waveM === null
-      ? null
+      ? t('trips.stop.noWaves')
       : t(`trips.stop.${key}`, { height: formatMeters(waveM, 1) });
   }
 

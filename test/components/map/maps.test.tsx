@@ -98,6 +98,6 @@ describe('PickerMap', () => {
     );
 
     expect(getMarkerLabels()).toEqual(['Chosen position']);
-    expect(screen.queryByText('Tap the map to drop a pin')).toBeNull();
+    expect(screen.queryByText('Tap to drop a pin')).toBeNull();
   });
 });

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressControl } from '../../support/interactions';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { createFakeServices } from '../../support/fakeServices';
+import { pressControl } from '../../support/interactions';
 import { LONGAN_SCHOOL, createSchools } from '../../support/schools';
 import {
   createHours,

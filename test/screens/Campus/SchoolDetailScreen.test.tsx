@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../support/interactions';
 import { HOUR_MS } from '../../../src/domain/taiwanTime';
 import { createFakeServices } from '../../support/fakeServices';
+import { pressControl } from '../../support/interactions';
 import { createHours } from '../../support/snapshots';
 import { createWarning } from '../../support/warnings';
 import { renderCampus } from './renderCampus';
@@ -104,7 +104,7 @@ describe('School Detail', () => {
   it('saves a school opened from the directory', async () => {
     await renderCampus('SchoolDetail', { schools: [] });
 
-    await pressControl('Add to Campus');
+    await pressControl('Add school');
 
     expect(
       screen.getByRole('switch', { name: 'Warning alerts' }),
@@ -114,10 +114,10 @@ describe('School Detail', () => {
   it('offers to add a school back after its removal', async () => {
     await renderCampus('SchoolDetail');
 
-    await pressControl('Remove from Campus');
+    await pressControl('Remove school');
 
     expect(
-      screen.getByRole('button', { name: 'Add to Campus' }),
+      screen.getByRole('button', { name: 'Add school' }),
     ).toBeOnTheScreen();
   });
 

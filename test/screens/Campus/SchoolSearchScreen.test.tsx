@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl } from '../../support/interactions';
 import { createFakeServices } from '../../support/fakeServices';
+import { pressControl } from '../../support/interactions';
 import { createSchools } from '../../support/schools';
 import { renderCampus } from './renderCampus';
 

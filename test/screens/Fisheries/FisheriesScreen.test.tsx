@@ -80,7 +80,9 @@ describe('the list', () => {
     });
 
     expect(
-      screen.getByText('Cold forecast tonight, falling to 11° Fri night'),
+      screen.getByText(
+        'Air forecast below range tonight, and down to 11° Fri night',
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -20,7 +20,7 @@ async function openSavedSpot(values = {}) {
 }
 
 async function pickBadouzi() {
-  await pressControl('Search or pick on the map');
+  await pressControl('Choose a place');
   await pressControl(/^Badouzi Fishing Port/);
 }
 

@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../../support/interactions';
 import { createFakeServices } from '../../support/fakeServices';
+import { pressControl } from '../../support/interactions';
 import {
   createDays,
   createSnapshot,
   createSource,
 } from '../../support/snapshots';
+import { createCoastalSnapshot } from '../../support/spots';
 import { createStop, createStops, openTrip } from '../../support/trips';
 import { createWarning } from '../../support/warnings';
 
@@ -80,6 +81,12 @@ describe('Trip Detail', () => {
     );
 
     expect(screen.getByLabelText('Outlook Showers')).toBeVisible();
+  });
+
+  it('names a thunderstorm in words', async () => {
+    await openStop({}, { daily: createDays({ condition: 'thunderstorm' }) });
+
+    expect(screen.getByText('Thunderstorms forecast')).toBeVisible();
   });
 
   it('marks a wind that is a lower bound', async () => {
@@ -213,6 +220,24 @@ describe('the share card', () => {
     const { services } = await openTrip(createStops(30));
 
     expect((await shareTrip(services)).match(/Rain 20%/g)).toHaveLength(30);
+  });
+
+  it('names a thunderstorm in words', async () => {
+    const { services } = await openStop(
+      {},
+      { daily: createDays({ condition: 'thunderstorm' }) },
+    );
+
+    expect(await shareTrip(services)).toContain('Thunderstorms · Rain 20%');
+  });
+
+  it('says that a coastal stop has no wave forecast yet', async () => {
+    const { services } = await openStop(
+      { activity: 'water', date: '2027-07-19' },
+      createCoastalSnapshot(),
+    );
+
+    expect(await shareTrip(services)).toContain('No wave forecast yet');
   });
 
   it('carries the forecast time and source', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../support/interactions';
 import { createFakeServices } from '../../support/fakeServices';
+import { pressControl } from '../../support/interactions';
 import { loadOnboardedStores, renderApp } from '../../support/renderApp';
 import { openTrips } from '../../support/tripActions';
 import { createDraft, createStop, createStops } from '../../support/trips';
@@ -88,6 +88,14 @@ describe('Trips', () => {
     expect(
       screen.getByRole('button', { name: 'Open system settings' }),
     ).toBeVisible();
+  });
+
+  it("does not pass the valley's temperature off as a summit's", async () => {
+    await openTrips([
+      createDraft({ stops: [createStop({ activity: 'mountain' })] }),
+    ]);
+
+    expect(screen.queryByText('24–29°')).toBeNull();
   });
 
   it('names the stop that is under a warning', async () => {

@@ -34,7 +34,7 @@ export const SeaPanel = observer(function SeaPanel({
       >
         <InsetPanel
           symbol={<WaveIcon />}
-          title={formatWaves(stop, sea) ?? t('trips.stop.noWaves')}
+          title={formatWaves(stop, sea)}
           lines={formatTides(sea.tides)}
         />
         {sea.isRough && (

@@ -10,6 +10,7 @@ import {
   getStopForecast,
   getStopSea,
   hasTownForecast,
+  isHazardous,
   type StopWeather,
 } from '../../../domain/stopForecast';
 import type { TripStop } from '../../../domain/trip';
@@ -50,9 +51,10 @@ export const SharedStop = observer(function SharedStop({
   function formatWeather(weather: StopWeather): string {
     const { condition, isNight, rainChance, uv, windKph } = weather;
     return joinParts(
-      rainChance === null
-        ? formatter.formatCondition(condition)
-        : t('trips.share.rain', { chance: formatPercent(rainChance) }),
+      (rainChance === null || isHazardous(condition)) &&
+        formatter.formatCondition(condition),
+      rainChance !== null &&
+        t('trips.share.rain', { chance: formatPercent(rainChance) }),
       windKph !== null &&
         `${t('weather.wind')} ${formatter.formatWind(windKph, weather.isWindLowerBound)}`,
       uv !== null && !isNight && `${t('weather.uv')} ${formatNumber(uv)}`,

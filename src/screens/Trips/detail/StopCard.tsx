@@ -13,7 +13,11 @@ import {
   WeatherSummary,
   WeatherSummarySkeleton,
 } from '../../../components/weather/WeatherSummary';
-import { getStopForecast, hasTownForecast } from '../../../domain/stopForecast';
+import {
+  getStopForecast,
+  hasTownForecast,
+  isHazardous,
+} from '../../../domain/stopForecast';
 import { formatTownshipName, getTownship } from '../../../domain/townships';
 import type { TripStop } from '../../../domain/trip';
 import { isStopPast } from '../../../domain/tripSchedule';
@@ -62,10 +66,20 @@ export const StopCard = observer(function StopCard({
       );
     }
     if (weatherProps) {
+      const { condition } = weatherProps.weather;
       return (
         <>
           <Divider />
           <StopMetrics {...weatherProps} />
+          {isHazardous(condition) && (
+            <Note
+              icon="alert-outline"
+              tone="moderate"
+              text={t('trips.stop.hazard', {
+                condition: formatter.formatCondition(condition),
+              })}
+            />
+          )}
           <SeaPanel stop={stop} snapshot={weatherProps.snapshot} />
         </>
       );
