@@ -27,7 +27,7 @@ def ingest_source(source: WarningSource, run: FeedRun) -> FeedResult:
     run.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(WARNINGS_CHANNEL))))
     report = merge_reports(stored, latest, run.now).model_dump_json()
     checked_at = run.now
-    if latest.may_lack_warnings(run.now):
+    if latest.may_lack_warnings(run.now) or source.has_stalled(latest, run.now):
         checked_at = record.checked_at if record else NEVER_CHECKED_AT
     run.session.merge(
         ReportRecord(dataset_id=source.dataset_id, checked_at=checked_at, report=report)

@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sunisle.alerts.bulletins import FeedReport
 from sunisle.alerts.levels import WarningKind
@@ -12,7 +12,7 @@ from sunisle.providers.client import ProviderClient
 from sunisle.providers.earthquakes import parse_earthquake_feed
 from sunisle.providers.errors import ProviderError
 from sunisle.providers.rain_fallback import parse_rain_fallback
-from sunisle.providers.sea_alerts import parse_sea_alert_feed
+from sunisle.providers.sea_alerts import ALERT_VALIDITY, parse_sea_alert_feed
 
 RAIN_FALLBACK_DATASET_ID = "W-C0033-002"
 # A significant report is about 55 kB, and the feed is read every minute.
@@ -30,6 +30,13 @@ class WarningSource:
     # Receives the source, the client and the stored report.
     read: Callable[["WarningSource", ProviderClient, FeedReport], FeedReport]
     interval: timedelta = timedelta(minutes=1)
+    # Set for a feed that is reissued on a schedule, where an old reply means that it has stalled.
+    max_report_age: timedelta | None = None
+
+    def has_stalled(self, report: FeedReport, now: datetime) -> bool:
+        if self.max_report_age is None:
+            return False
+        return report.issued_at is None or now - report.issued_at > self.max_report_age
 
 
 def read_cap(source: WarningSource, client: ProviderClient, _stored: FeedReport) -> FeedReport:
@@ -72,6 +79,17 @@ def read_sea_alerts(
     return parse_sea_alert_feed(client.fetch_cwa_file(source.dataset_id))
 
 
+def create_sea_alert_source(dataset_id: str, description: str) -> WarningSource:
+    return WarningSource(
+        dataset_id,
+        description,
+        (WarningKind.MARINE,),
+        read_sea_alerts,
+        interval=timedelta(minutes=30),
+        max_report_age=ALERT_VALIDITY,
+    )
+
+
 SOURCES = (
     WarningSource("W-C0033-003", "Heavy rain warnings", (WarningKind.HEAVY_RAIN,), read_rain),
     WarningSource("W-C0033-004", "Cold warnings", (WarningKind.COLD,), read_cap),
@@ -84,12 +102,8 @@ SOURCES = (
         "E-A0015-001", "Significant earthquakes", (WarningKind.EARTHQUAKE,), read_earthquakes
     ),
     WarningSource("E-A0016-001", "Local earthquakes", (WarningKind.EARTHQUAKE,), read_earthquakes),
-    WarningSource(
-        "O-B0069-001", "Tide alerts", (WarningKind.MARINE,), read_sea_alerts, timedelta(minutes=30)
-    ),
-    WarningSource(
-        "O-B0070-001", "Wave alerts", (WarningKind.MARINE,), read_sea_alerts, timedelta(minutes=30)
-    ),
+    create_sea_alert_source("O-B0069-001", "Tide alerts"),
+    create_sea_alert_source("O-B0070-001", "Wave alerts"),
 )
 
 

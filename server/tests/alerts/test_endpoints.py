@@ -11,6 +11,7 @@ from tests.alerts.replies import (
     build_cap_reply,
     build_info,
     build_rain_reply,
+    build_sea_reply,
     build_typhoon_reply,
 )
 from tests.support import ingest
@@ -105,6 +106,20 @@ def test_kind_is_overdue_when_one_of_its_feeds_is(context, get_warnings, clock):
     ingest(context, *(item.dataset_id for item in SOURCES if item.dataset_id != "E-A0016-001"))
 
     assert get_warnings().headers[OVERDUE_HEADER] == "earthquake"
+
+
+@pytest.mark.parametrize(("hour_count", "is_overdue"), [(2, False), (5, True)])
+def test_sea_alert_file_that_stopped_updating_is_overdue(
+    context, provider, get_warnings, clock, hour_count, is_overdue
+):
+    provider.set_reply(TYPHOON, build_cap_reply())
+    for dataset_id in ("O-B0069-001", "O-B0070-001"):
+        provider.set_reply(dataset_id, build_sea_reply({"基隆": "低於警戒"}))
+    clock.advance(hours=hour_count)
+
+    ingest(context, TYPHOON, "O-B0069-001", "O-B0070-001")
+
+    assert ("marine" in get_warnings().headers[OVERDUE_HEADER]) == is_overdue
 
 
 def test_kind_with_an_unreadable_message_is_overdue(ingest_reply, get_warnings):
