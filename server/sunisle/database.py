@@ -17,6 +17,8 @@ ENGINE_OPTIONS = {
     # Bound parameters hold coordinates and tokens, which must stay out of logs.
     "hide_parameters": True,
 }
+# Under overload a request fails instead of waiting until after its client has given up.
+POOL_TIMEOUT_SECONDS = 5
 
 
 class Base(DeclarativeBase):
@@ -37,7 +39,9 @@ class Database:
 
     def __init__(self, url: URL) -> None:
         self.engine = create_engine(url, **ENGINE_OPTIONS)
-        self.async_engine = create_async_engine(url, **ENGINE_OPTIONS)
+        self.async_engine = create_async_engine(
+            url, pool_timeout=POOL_TIMEOUT_SECONDS, **ENGINE_OPTIONS
+        )
         self.sessions = sessionmaker(self.engine, expire_on_commit=False)
         self.async_sessions = async_sessionmaker(self.async_engine, expire_on_commit=False)
 

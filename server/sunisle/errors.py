@@ -7,6 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from sunisle.schemas import Schema
@@ -88,6 +89,8 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
         case OperationalError():
             logger.error("Database request failed: %s", error.orig)
             return DataUnavailableError("The database is unreachable").to_response()
+        case PoolTimeoutError():
+            return DataUnavailableError("Every database connection is busy").to_response()
         case _:
             return SunisleError("The server failed to handle the request").to_response()
 
@@ -98,6 +101,7 @@ def install_error_handler(app: FastAPI) -> None:
         RequestValidationError,
         HTTPException,
         OperationalError,
+        PoolTimeoutError,
         Exception,
     ):
         app.add_exception_handler(error_type, handle_error)

@@ -4,6 +4,7 @@ from typing import Literal
 from fastapi import APIRouter, Request, Response
 from prometheus_client import CONTENT_TYPE_LATEST
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from sunisle.context import Context
 from sunisle.dependencies import RequestContext
@@ -27,8 +28,8 @@ class Readiness(Schema):
 
 
 async def find_feed_health(context: Context) -> list[FeedHealth] | None:
-    """Returns None while the database is unreachable."""
-    with suppress(OperationalError):
+    """Returns None while the database is unreachable or every connection is busy."""
+    with suppress(OperationalError, PoolTimeoutError):
         return await list_feed_health(context)
     return None
 

@@ -42,7 +42,7 @@ async def send_messages(websocket: WebSocket, queue: asyncio.Queue[str]) -> None
 
 
 async def discard_messages(websocket: WebSocket) -> None:
-    """Return when the client disconnects or exceeds MAX_CLIENT_MESSAGE_LENGTH."""
+    """Returns when the client disconnects or exceeds MAX_CLIENT_MESSAGE_LENGTH."""
     while (event := await websocket.receive())["type"] == "websocket.receive":
         if len(event.get("text") or event.get("bytes") or "") > MAX_CLIENT_MESSAGE_LENGTH:
             await websocket.close(status.WS_1009_MESSAGE_TOO_BIG)

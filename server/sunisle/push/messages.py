@@ -31,7 +31,7 @@ class UpdateMessage(Schema):
 def build_update_message(
     previous_index: WarningIndex, index: WarningIndex, now: datetime
 ) -> UpdateMessage | None:
-    """Return the new, changed and cancelled warnings, or None when there are none."""
+    """Returns the new, changed and cancelled warnings, or None when there are none."""
     previous_warnings = {warning.id: warning for warning in previous_index.list_active(now)}
     changed_by_text: dict[str, list[WarningSummary]] = {}
     for warning in index.list_active(now):

@@ -1,9 +1,12 @@
 import secrets
 from collections.abc import Callable
 
+from prometheus_client import Gauge
+
 from sunisle.schemas import Schema
 
 MAX_CONNECTION_COUNT = 20_000
+CONNECTION_GAUGE = Gauge("sunisle_push_connections", "Open push sockets")
 
 MessageHandler = Callable[[str], None]
 
@@ -31,10 +34,11 @@ class PushService:
         self._handlers: list[MessageHandler] = []
 
     def register(self) -> str | None:
-        """Return the connection's token, or None when the process is at its connection limit."""
+        """Returns the connection's token, or None when the process is at its connection limit."""
         if len(self._broadcaster.handlers_by_token) >= self._broadcaster.max_connection_count:
             return None
         self._broadcaster.handlers_by_token[self._token] = self._handlers
+        self._update_gauge()
         return self._token
 
     def on_message(self, handler: MessageHandler) -> None:
@@ -43,3 +47,7 @@ class PushService:
 
     def unregister(self) -> None:
         self._broadcaster.handlers_by_token.pop(self._token, None)
+        self._update_gauge()
+
+    def _update_gauge(self) -> None:
+        CONNECTION_GAUGE.set(len(self._broadcaster.handlers_by_token))

@@ -107,20 +107,6 @@ class WeatherIndex:
         )
 
     @cached_property
-    def forecast_points(self) -> list[ForecastPoint]:
-        return [
-            ForecastPoint(
-                id=f"{category}:{site_id}",
-                name=forecast.site.name,
-                category=category,
-                lat=round(forecast.site.lat, 5),
-                lon=round(forecast.site.lon, 5),
-            )
-            for category, category_feeds in feeds.RECREATION_FEEDS.items()
-            for site_id, forecast in self._group_forecasts(category, *category_feeds).items()
-        ]
-
-    @cached_property
     def coastal_areas(self) -> SiteIndex[ForecastSite]:
         return index_forecasts(self._group_forecasts("coastal_area", feeds.COASTAL_FEED).values())
 
@@ -137,6 +123,19 @@ class WeatherIndex:
             if observation.site_id in sites
         ]
         return SiteIndex(items, [site for site, _ in items])
+
+    def list_forecast_points(self) -> list[ForecastPoint]:
+        return [
+            ForecastPoint(
+                id=f"{category}:{site_id}",
+                name=forecast.site.name,
+                category=category,
+                lat=round(forecast.site.lat, 5),
+                lon=round(forecast.site.lon, 5),
+            )
+            for category, category_feeds in feeds.RECREATION_FEEDS.items()
+            for site_id, forecast in self._group_forecasts(category, *category_feeds).items()
+        ]
 
     def _list_stored(self, *weather_feeds: feeds.WeatherFeed) -> list[StoredRecord]:
         return [item for feed in weather_feeds for item in self._records_by_feed.get(feed.id, ())]

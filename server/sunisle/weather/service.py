@@ -126,12 +126,11 @@ class WeatherService:
 
     def get_forecast_points(self) -> CompressedJson:
         if self._forecast_points is None:
+            points = self._index.list_forecast_points()
             # An empty list would replace the copy that the app has cached.
-            if not self._index.forecast_points:
+            if not points:
                 raise DataUnavailableError("No recreation forecast has been ingested yet")
-            self._forecast_points = compress_json(
-                FORECAST_POINTS_ADAPTER.dump_json(self._index.forecast_points)
-            )
+            self._forecast_points = compress_json(FORECAST_POINTS_ADAPTER.dump_json(points))
         return self._forecast_points
 
     def _should_rebuild(self, snapshot: CachedSnapshot, time_slot: int, alerts_hash: int) -> bool:

@@ -1,6 +1,7 @@
 """A real API process that is killed while a phone is connected."""
 
 import json
+from contextlib import ExitStack
 from datetime import timedelta
 
 import httpx
@@ -42,10 +43,11 @@ def receive_message(socket, message_type):
 
 def test_phone_receives_each_warning_once_across_a_restart(settings, publish_rain):
     environment = create_environment(settings)
-    with run_api(environment) as api:
-        first_socket = open_socket(api)
-    with first_socket, pytest.raises(ConnectionClosedError):
-        receive_message(first_socket, "update")
+    with ExitStack() as sockets:
+        with run_api(environment) as api:
+            first_socket = sockets.enter_context(open_socket(api))
+        with pytest.raises(ConnectionClosedError):
+            receive_message(first_socket, "update")
     publish_rain("63")
 
     with run_api(environment) as api, open_socket(api) as socket:

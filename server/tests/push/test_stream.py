@@ -141,6 +141,11 @@ def test_closed_connection_is_unregistered(app, socket):
     assert wait_until(lambda: endpoints.get_broadcaster(app).handlers_by_token == {})
 
 
+@pytest.mark.usefixtures("socket")
+def test_metrics_have_the_connection_count(client):
+    assert "sunisle_push_connections 1.0" in client.get("/metrics").text
+
+
 class StalledWebSocket:
     """A client that neither reads nor writes."""
 
