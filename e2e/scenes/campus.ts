@@ -3,13 +3,12 @@ import type { Scenario } from '../../dev/scenarios';
 import type { School } from '../../src/domain/school';
 import { getSchool, listSchools } from '../../src/domain/schoolDirectory';
 import type { WeatherSnapshot } from '../../src/domain/weather';
+import { goOffline } from '../support/content';
 import {
   editResponses,
   holdResponses,
   launchOnboardedApp,
   navigate,
-  refreshScreen,
-  setScenario,
 } from '../support/preview';
 import type { Scene } from '../support/scene';
 import { swipeLeft } from '../support/swipe';
@@ -55,12 +54,6 @@ async function openSearch(
   await openCampus(page, SCHOOLS, ...scenarios);
   await navigate(page, 'SchoolSearch');
   await page.getByRole('searchbox').fill(query);
-}
-
-async function goOffline(page: Page): Promise<void> {
-  await refreshScreen(page);
-  await setScenario(page, 'offline');
-  await refreshScreen(page);
 }
 
 function removeSomeValues(snapshot: WeatherSnapshot): WeatherSnapshot {

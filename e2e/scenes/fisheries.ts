@@ -2,15 +2,15 @@ import type { Page } from 'playwright-core';
 import type { Scenario } from '../../dev/scenarios';
 import { MAX_SPOT_COUNT, type SpotDraft } from '../../src/domain/spot';
 import type { WeatherSnapshot } from '../../src/domain/weather';
+import { goOffline } from '../support/content';
 import {
   editResponses,
   holdResponses,
   launchOnboardedApp,
   navigate,
-  refreshScreen,
-  setScenario,
 } from '../support/preview';
 import type { Scene } from '../support/scene';
+import { pressButton } from '../support/trips';
 
 /** In Keelung, where the provider stand-in keeps a rain advisory in force. */
 const ROCKS: SpotDraft = {
@@ -84,16 +84,6 @@ async function openEditor(
   await navigate(page, 'SpotEditor', draft ? { spotId } : {});
 }
 
-async function disconnect(page: Page): Promise<void> {
-  await refreshScreen(page);
-  await setScenario(page, 'offline');
-  await refreshScreen(page);
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Runs `steps` in order. */
 function createScene(
   name: string,
@@ -128,7 +118,7 @@ const listScenes = [
   createScene('list-filled', (page) => openList(page, SPOTS)),
   createScene('list-stale', (page) => openList(page, SPOTS, 'oldData')),
   createScene('list-error', (page) => openList(page, SPOTS, 'offline')),
-  createScene('list-offline', (page) => openList(page, SPOTS), disconnect),
+  createScene('list-offline', (page) => openList(page, SPOTS), goOffline),
   createScene('list-notifications-denied', (page) =>
     openList(page, [PORT], 'notificationsDenied'),
   ),
@@ -186,7 +176,7 @@ const detailScenes = [
     openDetail(page, { ...INLAND_FARM, type: 'coastal' }),
   ),
   createScene('detail-error', (page) => openDetail(page, ROCKS, 'offline')),
-  createScene('detail-offline', (page) => openDetail(page, ROCKS), disconnect),
+  createScene('detail-offline', (page) => openDetail(page, ROCKS), goOffline),
   createScene(
     'detail-loading',
     (page) => holdResponses(page, '/weather'),

@@ -1,6 +1,5 @@
 import type { Coordinates } from './coordinates';
 import type { School, SchoolLevel } from './school';
-import { isSchoolListed } from './schoolDirectory';
 import {
   appendValue,
   getSchoolSearchIndex,
@@ -29,7 +28,7 @@ interface Match {
   score: number;
 }
 
-export const MAX_SCHOOL_QUERY_LENGTH = 100;
+const MAX_SCHOOL_QUERY_LENGTH = 100;
 
 // Ranks are even, so that a district's match falls just behind its equal.
 const EXACT_RANK = 0;
@@ -50,7 +49,7 @@ const TAIPEI: Coordinates = { lat: 25.04, lon: 121.54 };
 
 export function searchSchools({
   query,
-  level = null,
+  level,
   origin,
   limit,
 }: SchoolSearchOptions): SchoolSearchResult {
@@ -69,11 +68,17 @@ export function searchSchools({
     const rankers = districtRankers.get(code);
     entries.forEach((entry) => {
       const { school } = entry;
+      const isListed = level
+        ? entry.listedLevel === level
+        : entry.isListedInAll;
+      if (!isListed) {
+        return;
+      }
       let rank = rankSchool(entry);
       rankers?.forEach((rankInDistrict) => {
         rank = Math.min(rank, rankInDistrict(entry) + DISTRICT_PENALTY);
       });
-      if (rank === NO_MATCH || !isSchoolListed(school, level)) {
+      if (rank === NO_MATCH) {
         return;
       }
       matchCount++;

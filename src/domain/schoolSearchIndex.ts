@@ -1,5 +1,5 @@
-import type { School } from './school';
-import { getSchools } from './schoolDirectory';
+import type { School, SchoolLevel } from './school';
+import { getSchools, isSchoolListed } from './schoolDirectory';
 import { normalizeSchoolText } from './schoolSearchText';
 import { getTownshipAliases } from './townships';
 
@@ -8,6 +8,9 @@ export interface IndexedSchool {
   /** The names after normalizeSchoolText; `englishName` may be empty. */
   name: string;
   englishName: string;
+  /** The results of `isSchoolListed`, which is too slow to call on each keystroke. */
+  isListedInAll: boolean;
+  listedLevel: SchoolLevel | null;
 }
 
 export interface SchoolSearchIndex {
@@ -41,6 +44,8 @@ function indexSchools(
       school,
       name: names[index] ?? '',
       englishName: englishNames[index] ?? '',
+      isListedInAll: isSchoolListed(school, null),
+      listedLevel: isSchoolListed(school, school.level) ? school.level : null,
     });
   });
   return schoolsByTownshipCode;

@@ -56,7 +56,7 @@ export function MetricRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={[styles.row, { gap }]}>{children}</View>;
 }
 
-export function LevelLight({ color }: { color: LevelColor }): ReactElement {
+function LevelLight({ color }: { color: LevelColor }): ReactElement {
   return (
     <View
       testID={`light-${color}`}

@@ -4,7 +4,8 @@ import { IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SkeletonCard } from '../../components/Skeleton';
-import { WarningList } from '../../components/warnings/WarningList';
+import { WarningCheckNote } from '../../components/warnings/WarningCheckNote';
+import { WarningRow } from '../../components/warnings/WarningRow';
 import { SnapshotView } from '../../components/weather/SnapshotView';
 import { useRefresh, useSnapshot } from '../../hooks/useRemote';
 import { useStores } from '../../hooks/useStores';
@@ -28,7 +29,7 @@ export const SpotDetailScreen = observer(function SpotDetailScreen({
   route,
 }: ScreenProps<'SpotDetail'>) {
   const { t } = useTranslation();
-  const { clock, spots } = useStores();
+  const { clock, spots, warnings } = useStores();
   const { formatSpotDescription, formatUpdated } = useSpotFormatter();
   const refresh = useRefresh();
   const spot = spots.getSpot(route.params.spotId);
@@ -64,11 +65,16 @@ export const SpotDetailScreen = observer(function SpotDetailScreen({
         />
       }
     >
+      <WarningCheckNote />
       <SnapshotView state={state} skeleton={SKELETON}>
         {(data) => <SpotWeather spot={spot} snapshot={data} />}
       </SnapshotView>
       {/* No "no warnings" note: beside a sea forecast it would read as an all-clear. */}
-      <WarningList townshipCode={spot.townshipCode} />
+      {warnings
+        .findActive({ townshipCode: spot.townshipCode })
+        .map((warning) => (
+          <WarningRow key={warning.id} warning={warning} />
+        ))}
       {snapshot && <SpotSources spot={spot} snapshot={snapshot} />}
     </Screen>
   );

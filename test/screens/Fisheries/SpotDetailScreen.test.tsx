@@ -211,3 +211,17 @@ it('starts a five-hour-old offline chart at the current step', async () => {
   expect(screen.getByText(/Offline · Updated 09:35$/)).toBeOnTheScreen();
   expect(screen.getByText('Today 12:00 · 0.8 m · 22 km/h')).toBeOnTheScreen();
 });
+
+it('says above the weather that warnings could not be checked', async () => {
+  const { services, stores, spotId } = await loadStoresWithSpots([
+    createSpotDraft(),
+  ]);
+  services.api.respond('/warnings', () => Promise.reject(new Error('timeout')));
+
+  await renderApp(stores, 'SpotDetail', { spotId });
+
+  const [firstText] = screen.getAllByText(
+    /^(Warnings could not be checked|Next 72 hours)/,
+  );
+  expect(firstText).toHaveTextContent(/^Warnings could not be checked/);
+});
