@@ -8,7 +8,7 @@ from sunisle.context import Context
 from sunisle.ingestion.feed import Feed, FeedRun
 from sunisle.ingestion.models import FeedStatus
 from sunisle.listener import create_notify_statement
-from sunisle.providers.client import ProviderClient
+from sunisle.providers.client import MAX_ATTEMPTS, ProviderClient
 from sunisle.providers.errors import ProviderError
 
 # How often the scheduler asks whether a feed with a longer interval is due.
@@ -51,11 +51,11 @@ def run_locked_feed(context: Context, feed: Feed, session: Session) -> FeedStatu
     status.last_attempt_at = now
     session.add(status)
     session.flush()
+    # Retrying every run of a long outage would use up the daily quota.
+    max_attempts = 1 if status.failure_count > 0 else MAX_ATTEMPTS
+    client = ProviderClient(context.settings, context.provider_transport, max_attempts=max_attempts)
     try:
-        with (
-            ProviderClient(context.settings, context.provider_transport) as client,
-            session.begin_nested(),
-        ):
+        with client, session.begin_nested():
             result = feed.ingest(FeedRun(feed.id, client, session, now))
     except ProviderError as error:
         logger.warning("Feed %s failed: %s", feed.id, error)

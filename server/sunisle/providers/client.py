@@ -5,7 +5,7 @@ from functools import cache
 from typing import Self
 
 import httpx
-from tenacity import retry, retry_if_exception_type, stop_after_attempt, wait_random_exponential
+from tenacity import Retrying, retry_if_exception_type, stop_after_attempt, wait_random_exponential
 
 from sunisle.config import Settings
 from sunisle.providers.errors import ProviderError, TransientProviderError
@@ -28,7 +28,14 @@ def create_ssl_context() -> ssl.SSLContext:
 class ProviderClient:
     """Downloads datasets from CWA and MOENV. Every failure is a `ProviderError`."""
 
-    def __init__(self, settings: Settings, transport: httpx.BaseTransport | None) -> None:
+    def __init__(
+        self,
+        settings: Settings,
+        transport: httpx.BaseTransport | None,
+        *,
+        max_attempts: int = MAX_ATTEMPTS,
+    ) -> None:
+        self._max_attempts = max_attempts
         self._settings = settings
         self._http = httpx.Client(
             transport=transport,
@@ -79,13 +86,16 @@ class ProviderClient:
         )
         return self._download(request)
 
-    @retry(
-        retry=retry_if_exception_type(TransientProviderError),
-        stop=stop_after_attempt(MAX_ATTEMPTS),
-        wait=wait_random_exponential(multiplier=0.25),
-        reraise=True,
-    )
     def _download(self, request: httpx.Request) -> bytes:
+        retrying = Retrying(
+            retry=retry_if_exception_type(TransientProviderError),
+            stop=stop_after_attempt(self._max_attempts),
+            wait=wait_random_exponential(multiplier=0.25),
+            reraise=True,
+        )
+        return retrying(self._download_once, request)
+
+    def _download_once(self, request: httpx.Request) -> bytes:
         try:
             response = self._http.send(request, stream=True)
             try:

@@ -39,6 +39,14 @@ def test_failing_feed_is_retried_with_a_growing_delay(context, provider, clock):
     assert counts == [1, 1, 0, 1, 0, 0, 0, 1, 0]
 
 
+def test_feed_that_is_already_failing_gets_one_attempt_per_run(context, provider, clock):
+    provider.set_reply(TIDE_FEED.id, lambda _: httpx.Response(500))
+
+    counts = count_requests_per_check(context, provider, clock, TIDE_FEED, 2)
+
+    assert counts == [3, 1]
+
+
 def test_success_clears_the_last_error(context, provider):
     provider.set_reply(HOURLY_STATION_FEED.id, httpx.Response(401))
     ingest_feed(context, HOURLY_STATION_FEED)
