@@ -17,7 +17,7 @@ import {
 } from './src/hooks/useReducedMotion';
 import { StoresContext, useStores } from './src/hooks/useStores';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import type { RootStore } from './src/stores/RootStore';
+import type { AppStores } from './src/stores/AppStores';
 import { useTheme } from './src/theme/ThemeContext';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
@@ -56,7 +56,7 @@ const AppContent = observer(function AppContent() {
 });
 
 interface AppProps {
-  stores: RootStore;
+  stores: AppStores;
   initialMetrics?: Metrics | null;
 }
 

@@ -7,9 +7,9 @@ import {
   scheduleBackgroundSync,
 } from './src/native/backgroundSync';
 import { createNativeServices } from './src/native/services';
-import { RootStore } from './src/stores/RootStore';
+import { AppStores } from './src/stores/AppStores';
 
-const stores = new RootStore(createNativeServices());
+const stores = new AppStores(createNativeServices());
 const syncWarnings = () => stores.notifier.syncInBackground();
 
 function Root() {

@@ -6,7 +6,7 @@ import { createApiClient } from '../src/api/client';
 import { createWebSocketPushService } from '../src/api/webSocketPushService';
 import { StoresContext } from '../src/hooks/useStores';
 import { navigationRef } from '../src/navigation/Stack';
-import { RootStore } from '../src/stores/RootStore';
+import { AppStores } from '../src/stores/AppStores';
 import { ScenarioPanel } from './ScenarioPanel';
 import { activeScenarios, setScenario } from './scenarios';
 import {
@@ -30,7 +30,7 @@ const baseUrl = rootTag?.dataset.apiUrl ?? '';
 const hasControls = new URLSearchParams(window.location.search).has('controls');
 const fakePush = activeScenarios.has('fakePush') ? new FakePushService() : null;
 
-const stores = new RootStore({
+const stores = new AppStores({
   api: createScenarioApi(createApiClient(baseUrl)),
   device,
   gyroscope,

@@ -13,6 +13,7 @@ const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const PYTHON = path.join(SERVER_DIRECTORY, '.venv', 'bin', 'python');
 const POLL_INTERVAL_MS = 300;
 const STARTUP_TIMEOUT_MS = 180_000;
+const SHUTDOWN_TIMEOUT_MS = 5000;
 
 export interface StackOptions {
   apiPort: number;
@@ -85,16 +86,19 @@ export async function startStack({
   const apiUrl = `http://localhost:${apiPort}`;
   const previewUrl = `http://localhost:${metroPort}/preview`;
   const env = { PUBLIC_URL: apiUrl, ...environment };
-  const python = '.venv/bin/python -m';
+  // With `exec`, signals reach the process itself rather than a shell around it.
+  const python = 'exec .venv/bin/python -m';
   const celery = `${python} celery --quiet -A dev.worker`;
+  // A prefork worker can hang when it is signalled together with its children.
+  const worker = `${celery} worker --pool threads --concurrency 4`;
   const scheduleFile = path.join(tmpdir(), `sunisle-beat-${apiPort}`);
   const serverCommands = {
     api: `${python} uvicorn --factory dev.main:create_app --port ${apiPort}${shouldReloadApi ? ' --reload --reload-dir sunisle --reload-dir dev' : ''}`,
-    warnings: `${celery} worker --queues warnings --hostname warnings@%h --concurrency 2`,
-    worker: `${celery} worker --queues default --hostname default@%h --concurrency 2`,
+    warnings: `${worker} --queues warnings --hostname warnings@%h`,
+    worker: `${worker} --queues default --hostname default@%h`,
     beat: `${celery} beat --schedule "${scheduleFile}"`,
   };
-  const metroCommand = `npx react-native start --config dev/metro.config.js --port ${metroPort} --no-interactive`;
+  const metroCommand = `exec node_modules/.bin/react-native start --config dev/metro.config.js --port ${metroPort} --no-interactive`;
   const { commands, result } = concurrently(
     [
       ...Object.entries(serverCommands).map(([name, command]) => ({
@@ -109,6 +113,7 @@ export async function startStack({
       prefix: 'name',
       prefixColors: ['auto'],
       killOthersOn: ['success', 'failure'],
+      killTimeout: SHUTDOWN_TIMEOUT_MS,
       outputStream,
     },
   );

@@ -1,5 +1,5 @@
 import type { navigationRef } from '../src/navigation/Stack';
-import type { RootStore } from '../src/stores/RootStore';
+import type { AppStores } from '../src/stores/AppStores';
 import type { setScenario } from './scenarios';
 import type { FakePushService } from './standIns/FakePushService';
 import type { systemLog } from './standIns/systemLog';
@@ -8,7 +8,7 @@ declare global {
   interface Window {
     /** For the browser's console, Chromium flows and screenshots. */
     sunisle: {
-      stores: RootStore;
+      stores: AppStores;
       navigation: typeof navigationRef;
       setScenario: typeof setScenario;
       systemLog: typeof systemLog;

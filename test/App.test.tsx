@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { RootStore } from '../src/stores/RootStore';
+import { AppStores } from '../src/stores/AppStores';
 import { createFakeServices } from './support/fakeServices';
 import { pressControl } from './support/interactions';
 import { loadOnboardedStores, renderApp } from './support/renderApp';
@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 it('hides the splash screen once the records are read', async () => {
-  await renderApp(new RootStore(services));
+  await renderApp(new AppStores(services));
 
   expect(services.device.hideSplashScreen).toHaveBeenCalledTimes(1);
 });
@@ -21,7 +21,7 @@ it('opens the stored data on Retry after storage could not be read', async () =>
   jest
     .spyOn(services.storage, 'getAllKeys')
     .mockRejectedValueOnce(new Error('locked'));
-  await renderApp(new RootStore(services));
+  await renderApp(new AppStores(services));
 
   await pressControl('Retry');
 
@@ -31,7 +31,7 @@ it('opens the stored data on Retry after storage could not be read', async () =>
 it('tells the user about a record that was set aside', async () => {
   services.storage.items.set('sunisle/records/homePlace/current', '{');
 
-  await renderApp(new RootStore(services));
+  await renderApp(new AppStores(services));
 
   expect(screen.getByText(/A saved item couldn't be read/)).toBeOnTheScreen();
 });

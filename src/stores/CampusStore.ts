@@ -7,15 +7,15 @@ import {
 } from '../domain/school';
 import type { WatchedPlace } from '../domain/watchedPlace';
 import { SAVED_SCHOOL_FORMAT } from '../storage/formats/savedSchool';
+import type { AppStores } from './AppStores';
 import { LimitedCollection } from './LimitedCollection';
-import type { RootStore } from './RootStore';
 
 export class CampusStore {
   private readonly collection: LimitedCollection<SavedSchool>;
   /** Keeps the alert switch from restoring a school that is being removed. */
   private readonly removalMutex = new Mutex();
 
-  constructor(private readonly root: RootStore) {
+  constructor(private readonly root: AppStores) {
     this.collection = new LimitedCollection(root, SAVED_SCHOOL_FORMAT, {
       maxCount: MAX_SAVED_SCHOOL_COUNT,
       messageKey: 'campus.limit',

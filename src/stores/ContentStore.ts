@@ -12,8 +12,8 @@ import {
   stationSchema,
   stationSummarySchema,
 } from '../storage/formats/stations';
+import type { AppStores } from './AppStores';
 import { RemoteCache } from './RemoteCache';
-import type { RootStore } from './RootStore';
 
 const MAX_DETAIL_COUNT = 100;
 
@@ -22,7 +22,7 @@ export function getDetailKey(language: Language, id: string): string {
 }
 
 function createListCache<Item>(
-  root: RootStore,
+  root: AppStores,
   name: string,
   path: '/articles' | '/stations',
   itemSchema: z.ZodType<Item>,
@@ -40,7 +40,7 @@ function createListCache<Item>(
 }
 
 function createDetailCache<Detail>(
-  root: RootStore,
+  root: AppStores,
   name: string,
   path: '/articles/{id}' | '/stations/{id}',
   schema: z.ZodType<Detail>,
@@ -76,7 +76,7 @@ export class ContentStore {
   readonly stations: RemoteCache<StationSummary[]>;
   readonly stationDetails: RemoteCache<Station | null>;
 
-  constructor(root: RootStore) {
+  constructor(root: AppStores) {
     this.articles = createListCache(
       root,
       'articleLists',

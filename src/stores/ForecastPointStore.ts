@@ -1,8 +1,8 @@
 import type { ForecastPoint } from '../domain/forecastPoint';
 import { DAY_MS } from '../domain/taiwanTime';
 import { forecastPointsSchema } from '../storage/formats/forecastPoints';
+import type { AppStores } from './AppStores';
 import { RemoteCache } from './RemoteCache';
-import type { RootStore } from './RootStore';
 
 export const FORECAST_POINT_LIST_KEY = 'all';
 
@@ -10,7 +10,7 @@ export class ForecastPointStore {
   /** Its only key is `FORECAST_POINT_LIST_KEY`. */
   readonly lists: RemoteCache<ForecastPoint[]>;
 
-  constructor(root: RootStore) {
+  constructor(root: AppStores) {
     this.lists = new RemoteCache(root, {
       name: 'forecastPoints',
       schema: forecastPointsSchema,

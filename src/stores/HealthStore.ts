@@ -4,7 +4,7 @@ import {
   type HealthProfile,
 } from '../domain/healthProfile';
 import { HEALTH_PROFILE_FORMAT } from '../storage/formats/healthProfile';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 import { StoredCollection } from './StoredCollection';
 
 const RECORD_ID = 'current';
@@ -12,7 +12,7 @@ const RECORD_ID = 'current';
 export class HealthStore {
   private readonly collection: StoredCollection<HealthProfile>;
 
-  constructor(private readonly root: RootStore) {
+  constructor(private readonly root: AppStores) {
     this.collection = new StoredCollection(root, HEALTH_PROFILE_FORMAT);
   }
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { CollectionFormat } from '../storage/KeyValueRepository';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 import { StoredCollection } from './StoredCollection';
 
 interface RecordLimit {
@@ -15,7 +15,7 @@ export class LimitedCollection<Value> extends StoredCollection<Value> {
   private readonly showLimitMessage: () => void;
 
   constructor(
-    root: RootStore,
+    root: AppStores,
     format: CollectionFormat<Value>,
     private readonly limit: RecordLimit,
   ) {

@@ -9,8 +9,8 @@ import {
 } from '../domain/medical';
 import { HOUR_MS } from '../domain/taiwanTime';
 import { medicalPlacesSchema } from '../storage/formats/medicalPlaces';
+import type { AppStores } from './AppStores';
 import { RemoteCache } from './RemoteCache';
-import type { RootStore } from './RootStore';
 
 export class MedicalStore {
   /** The filter, which lasts until the app closes. */
@@ -18,7 +18,7 @@ export class MedicalStore {
   /** Its keys come from `getSearchKey`. */
   readonly searches: RemoteCache<MedicalPlace[]>;
 
-  constructor(root: RootStore) {
+  constructor(root: AppStores) {
     this.searches = new RemoteCache(root, {
       name: 'medicalSearches',
       schema: medicalPlacesSchema,

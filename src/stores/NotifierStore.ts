@@ -17,7 +17,7 @@ import type { PermissionStatus, Unsubscribe } from '../services/common';
 import { DELIVERIES_FORMAT } from '../storage/formats/warnings';
 import { KeyValueRepository } from '../storage/KeyValueRepository';
 import type { Repository } from '../storage/repository';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 
 const RECORD_ID = 'history';
 /** Covers a phone without a socket, and learns which feeds are overdue. */
@@ -31,7 +31,7 @@ export class NotifierStore {
   private deliveries: Delivery[] = [];
   private hasUnsavedDeliveries = false;
 
-  constructor(private readonly root: RootStore) {
+  constructor(private readonly root: AppStores) {
     this.repository = new KeyValueRepository(
       root.services.storage,
       DELIVERIES_FORMAT,

@@ -4,7 +4,7 @@ import type { HomePlace } from '../domain/homePlace';
 import { findTownshipAt } from '../domain/townshipLocator';
 import type { Township } from '../domain/townships';
 import { HOME_PLACE_FORMAT } from '../storage/formats/homePlace';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 import { StoredCollection } from './StoredCollection';
 
 const RECORD_ID = 'current';
@@ -20,7 +20,7 @@ export class PlaceStore {
   deviceLocation: DeviceLocation | null = null;
   private readonly collection: StoredCollection<HomePlace>;
 
-  constructor(private readonly root: RootStore) {
+  constructor(private readonly root: AppStores) {
     this.collection = new StoredCollection(root, HOME_PLACE_FORMAT);
     makeObservable(this, { deviceLocation: observableRef });
   }

@@ -4,7 +4,7 @@ import { ApiError } from '../api/client';
 import type { Unsubscribe } from '../services/common';
 import { KeyValueRepository } from '../storage/KeyValueRepository';
 import type { Repository } from '../storage/repository';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 
 interface CacheEntry<Data> {
   data: Data;
@@ -49,7 +49,7 @@ export class RemoteCache<Data> {
   private generation = 0;
 
   constructor(
-    private readonly root: RootStore,
+    private readonly root: AppStores,
     private readonly options: RemoteCacheOptions<Data>,
   ) {
     this.repository = new KeyValueRepository(root.services.storage, {

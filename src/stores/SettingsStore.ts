@@ -2,7 +2,7 @@ import { selectLanguage } from '../domain/language';
 import { createDefaultSettings, type Settings } from '../domain/settings';
 import type { WarningKind } from '../domain/warningKind';
 import { SETTINGS_FORMAT } from '../storage/formats/settings';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 import { StoredCollection } from './StoredCollection';
 
 const RECORD_ID = 'current';
@@ -11,7 +11,7 @@ export class SettingsStore {
   private readonly collection: StoredCollection<Settings>;
   private readonly defaults: Settings;
 
-  constructor(root: RootStore) {
+  constructor(root: AppStores) {
     this.collection = new StoredCollection(root, SETTINGS_FORMAT);
     this.defaults = createDefaultSettings(
       selectLanguage(root.services.device.getLanguageTags()),

@@ -7,13 +7,13 @@ import {
 } from '../domain/spot';
 import type { WatchedPlace } from '../domain/watchedPlace';
 import { SPOT_FORMAT } from '../storage/formats/spot';
+import type { AppStores } from './AppStores';
 import { LimitedCollection } from './LimitedCollection';
-import type { RootStore } from './RootStore';
 
 export class SpotStore {
   private readonly collection: LimitedCollection<Spot>;
 
-  constructor(private readonly root: RootStore) {
+  constructor(private readonly root: AppStores) {
     this.collection = new LimitedCollection(root, SPOT_FORMAT, {
       maxCount: MAX_SPOT_COUNT,
       messageKey: 'fisheries.limit',

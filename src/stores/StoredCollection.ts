@@ -5,7 +5,7 @@ import {
   type CollectionFormat,
 } from '../storage/KeyValueRepository';
 import type { Repository } from '../storage/repository';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 
 /**
  * The user's records of one kind, observable and stored on the device.
@@ -18,7 +18,7 @@ export class StoredCollection<Value> {
   private readonly repository: Repository<Value>;
 
   constructor(
-    private readonly root: RootStore,
+    private readonly root: AppStores,
     format: CollectionFormat<Value>,
   ) {
     this.repository = new KeyValueRepository(

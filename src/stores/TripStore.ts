@@ -10,13 +10,13 @@ import {
 import { isStopPast, sortStops, sortTrips } from '../domain/tripSchedule';
 import type { WatchedPlace } from '../domain/watchedPlace';
 import { TRIP_FORMAT } from '../storage/formats/trip';
+import type { AppStores } from './AppStores';
 import { LimitedCollection } from './LimitedCollection';
-import type { RootStore } from './RootStore';
 
 export class TripStore {
   private readonly collection: LimitedCollection<Trip>;
 
-  constructor(private readonly root: RootStore) {
+  constructor(private readonly root: AppStores) {
     this.collection = new LimitedCollection(root, TRIP_FORMAT, {
       maxCount: TRIP_LIMITS.maxTripCount,
       messageKey: 'trips.limit',

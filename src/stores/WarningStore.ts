@@ -29,7 +29,7 @@ import {
 } from '../storage/formats/warnings';
 import { KeyValueRepository } from '../storage/KeyValueRepository';
 import type { Repository } from '../storage/repository';
-import type { RootStore } from './RootStore';
+import type { AppStores } from './AppStores';
 
 const RECORD_ID = 'current';
 /** Over two poll intervals, so a check is this old only after the app was suspended. */
@@ -60,7 +60,7 @@ export class WarningStore {
   /** Not null while a request is in flight, whose response may predate these updates. */
   private updatesSinceRequest: WarningUpdate[] | null = null;
 
-  constructor(private readonly root: RootStore) {
+  constructor(private readonly root: AppStores) {
     this.repository = new KeyValueRepository(
       root.services.storage,
       WARNINGS_FORMAT,

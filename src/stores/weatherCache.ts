@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '../domain/taiwanTime';
 import type { WeatherSnapshot } from '../domain/weather';
 import { weatherSnapshotSchema } from '../storage/formats/weatherSnapshot';
+import type { AppStores } from './AppStores';
 import { RemoteCache } from './RemoteCache';
-import type { RootStore } from './RootStore';
 
 /** The one snapshot cache of all screens. Its keys come from `getCellKey`. */
 export function createWeatherCache(
-  root: RootStore,
+  root: AppStores,
 ): RemoteCache<WeatherSnapshot> {
   return new RemoteCache(root, {
     name: 'snapshots',

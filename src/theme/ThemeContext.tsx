@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
-  LIGHT_COLORS,
+  LIGHT_PALETTE,
   createGreyColors,
   type Colors,
   type ServiceName,
@@ -25,7 +25,7 @@ export interface Theme {
 
 /** Also the theme of shared images, which look the same for every sender. */
 export const BASE_THEME: Theme = {
-  colors: LIGHT_COLORS,
+  colors: LIGHT_PALETTE,
   isDark: false,
   isGreyed: false,
   textScale: 1,

@@ -4,7 +4,7 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { getSunPosition } from '../domain/astronomy';
 import type { Coordinates } from '../domain/coordinates';
 import { useStores } from '../hooks/useStores';
-import { DARK_COLORS, LIGHT_COLORS } from './colors';
+import { DARK_PALETTE, LIGHT_PALETTE } from './colors';
 import { MAX_TEXT_SCALE, TEXT_SIZE_SCALES } from './metrics';
 import { ThemeContext } from './ThemeContext';
 
@@ -42,7 +42,7 @@ export const ThemeProvider = observer(function ThemeProvider({
 
   const theme = useMemo(
     () => ({
-      colors: isDark ? DARK_COLORS : LIGHT_COLORS,
+      colors: isDark ? DARK_PALETTE : LIGHT_PALETTE,
       isDark,
       isGreyed: false,
       textScale,

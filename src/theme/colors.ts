@@ -26,7 +26,7 @@ export interface Colors {
   levels: Record<LevelColor, string>;
 }
 
-export const LIGHT_COLORS: Colors = {
+export const LIGHT_PALETTE: Colors = {
   background: '#F6F1E7',
   card: '#FFFDF9',
   inset: '#F4EFE4',
@@ -63,7 +63,7 @@ export const LIGHT_COLORS: Colors = {
   },
 };
 
-export const DARK_COLORS: Colors = {
+export const DARK_PALETTE: Colors = {
   background: '#15181D',
   card: '#22262D',
   inset: '#2D323A',

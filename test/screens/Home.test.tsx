@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/taiwanTime';
-import { LIGHT_COLORS } from '../../src/theme/colors';
+import { LIGHT_PALETTE } from '../../src/theme/colors';
 import { createFakeServices } from '../support/fakeServices';
 import { pressControl } from '../support/interactions';
 import {
@@ -113,8 +113,8 @@ it('starts the hours of a five-hour-old cache at the current hour', async () => 
 });
 
 it.each([
-  [5, LIGHT_COLORS.text],
-  [7, LIGHT_COLORS.secondaryText],
+  [5, LIGHT_PALETTE.text],
+  [7, LIGHT_PALETTE.secondaryText],
 ])('after %d hours, draws values in %s', async (hourCount, expectedColor) => {
   await relaunchAfter(hourCount * HOUR_MS, disconnect);
 

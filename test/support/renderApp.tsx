@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { App } from '../../App';
 import { getTownship } from '../../src/domain/townships';
 import { navigationRef } from '../../src/navigation/Stack';
-import { RootStore } from '../../src/stores/RootStore';
+import { AppStores } from '../../src/stores/AppStores';
 import { createFakeServices } from './fakeServices';
 import { flushPromises } from './warnings';
 
@@ -15,7 +15,7 @@ const PHONE_METRICS = {
 
 /** Stores as after a launch. Passing the same `services` again is a restart. */
 export async function loadStores(services = createFakeServices()) {
-  const stores = new RootStore(services);
+  const stores = new AppStores(services);
   await stores.load();
   return stores;
 }

@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/theme/colors';
 import { SKY_PALETTES, SKY_TEXT_COLOR } from '../../src/theme/sky';
 
 function getLuminance(color) {
@@ -40,8 +40,8 @@ function listTextPairs(colors) {
 }
 
 it.each([
-  ['the light theme', listTextPairs(LIGHT_COLORS)],
-  ['the dark theme', listTextPairs(DARK_COLORS)],
+  ['the light theme', listTextPairs(LIGHT_PALETTE)],
+  ['the dark theme', listTextPairs(DARK_PALETTE)],
   [
     'the skies',
     Object.values(SKY_PALETTES).flatMap(({ top, middle }) => [

@@ -13,14 +13,14 @@ import {
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { project, toScreenPoint, type Camera, type Size } from './camera';
 
-const LIGHT_COLORS = {
+const LIGHT_PALETTE = {
   sea: '#C5DCE8',
   land: '#F1EADA',
   townshipBorder: '#DDD2B9',
   countyBorder: '#B5A583',
   label: '#6E644F',
 };
-const DARK_COLORS: typeof LIGHT_COLORS = {
+const DARK_PALETTE: typeof LIGHT_PALETTE = {
   sea: '#16293A',
   land: '#363B42',
   townshipBorder: '#4A5058',
@@ -41,7 +41,7 @@ interface Props {
 export function TownshipLayer({ camera, size, isDark }: Props) {
   const language = useLanguage();
   const paths = useMemo(buildPaths, []);
-  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const colors = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const width = size.width / camera.scale;
   const height = size.height / camera.scale;
   const labels = (camera.scale < MIN_LABEL_SCALE ? [] : getTownships())

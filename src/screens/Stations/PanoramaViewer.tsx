@@ -8,7 +8,7 @@ import { VerticalGradient } from '../../components/VerticalGradient';
 import panoramaPage from '../../data/generated/panoramaPage.json';
 import type { Station } from '../../domain/station';
 import { useStores } from '../../hooks/useStores';
-import { DARK_COLORS } from '../../theme/colors';
+import { DARK_PALETTE } from '../../theme/colors';
 import { SPACE } from '../../theme/metrics';
 import { HotspotGuide } from './HotspotGuide';
 import { PanoramaHeader } from './PanoramaHeader';
@@ -17,8 +17,8 @@ import { usePanoramaPage } from './usePanoramaPage';
 
 /** Keeps the status bar readable over a bright sky. */
 const SCRIM_STOPS = [
-  { offset: 0, color: DARK_COLORS.background, opacity: 0.55 },
-  { offset: 1, color: DARK_COLORS.background, opacity: 0 },
+  { offset: 0, color: DARK_PALETTE.background, opacity: 0.55 },
+  { offset: 1, color: DARK_PALETTE.background, opacity: 0 },
 ];
 
 export function PanoramaViewer({
@@ -58,7 +58,7 @@ export function PanoramaViewer({
         <ActivityIndicator
           aria-label={t('common.loading')}
           size="large"
-          color={DARK_COLORS.text}
+          color={DARK_PALETTE.text}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   screen: {
     flex: 1,
     justifyContent: 'space-between',
-    backgroundColor: DARK_COLORS.background,
+    backgroundColor: DARK_PALETTE.background,
   },
   scrim: { bottom: 'auto', height: 130 },
   controls: {

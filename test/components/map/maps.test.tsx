@@ -5,7 +5,7 @@ import { ClusteredMap } from '../../../src/components/map/ClusteredMap';
 import { PickerMap } from '../../../src/components/map/PickerMap';
 import { TAIWAN_REGION } from '../../../src/components/map/region';
 import { StoresContext } from '../../../src/hooks/useStores';
-import { RootStore } from '../../../src/stores/RootStore';
+import { AppStores } from '../../../src/stores/AppStores';
 import { createFakeServices } from '../../support/fakeServices';
 
 const POINTS = [
@@ -24,7 +24,7 @@ function MovingMapView({ ref, ...props }) {
 const FAKE_SERVICES = createFakeServices();
 
 function renderMap(element, MapView = MovingMapView) {
-  const stores = new RootStore({ ...FAKE_SERVICES, MapView });
+  const stores = new AppStores({ ...FAKE_SERVICES, MapView });
   render(
     <StoresContext value={stores}>
       <I18nextProvider i18n={stores.i18n}>{element}</I18nextProvider>

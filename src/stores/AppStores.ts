@@ -27,7 +27,7 @@ import { createWeatherCache } from './weatherCache';
 const CLOCK_TICK_INTERVAL_MS = MINUTE_MS / 2;
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
-export class RootStore {
+export class AppStores {
   status: 'loading' | 'ready' | 'failed' = 'loading';
 
   /** Each `RemoteCache` adds itself. */
@@ -154,7 +154,7 @@ export class RootStore {
     }
   }
 
-  private setStatus(status: RootStore['status']): void {
+  private setStatus(status: AppStores['status']): void {
     runInAction(() => {
       this.status = status;
     });
