@@ -29,6 +29,22 @@ it('refers only to app files that exist', () => {
   expect(files.filter((file) => !existsSync(`ios/${file}`))).toEqual([]);
 });
 
+it.each(['AppDelegate.swift', 'SceneDelegate.swift'])('compiles %s', (file) => {
+  const sources = project.pbxSourcesBuildPhaseObj().files;
+
+  expect(sources.map(({ comment }) => comment)).toContain(`${file} in Sources`);
+});
+
+it('declares the scene delegate that the iOS 27 SDK requires', () => {
+  const { UISceneConfigurations } = info.UIApplicationSceneManifest;
+
+  expect(
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+  ).toMatchObject([
+    { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+  ]);
+});
+
 it.each(appFonts)('bundles and registers %s', (font) => {
   const resources = project.pbxResourcesBuildPhaseObj().files;
 
