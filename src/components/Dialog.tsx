@@ -21,7 +21,7 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <Modal
       isVisible={isVisible}
@@ -32,7 +32,7 @@ export function Dialog({
       animationInTiming={160}
       animationOutTiming={120}
       backdropTransitionOutTiming={1}
-      backdropOpacity={0.5}
+      backdropOpacity={isDark ? 0.75 : 0.5}
       statusBarTranslucent
       avoidKeyboard
     >

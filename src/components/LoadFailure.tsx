@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRefresh } from '../hooks/useRemote';
 import { SPACE } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+
+/** With less room than this, Retry moves below the text. */
+const MIN_TEXT_WIDTH = 150;
 
 interface LoadFailureProps {
   /** From a `failed` RemoteState. */
@@ -33,6 +37,7 @@ export function LoadFailure({
   isInline = false,
 }: LoadFailureProps): ReactElement {
   const { t } = useTranslation();
+  const { textScale } = useTheme();
   const refresh = useRefresh();
   const cause = getFailureCause(errorCode);
   const title = t(`common.failure.${cause}.title`);
@@ -54,7 +59,7 @@ export function LoadFailure({
   }
   return (
     <View style={styles.inline}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="detail" isMuted>
           {message}
@@ -72,5 +77,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -108,7 +108,7 @@ export function ListScreen<Item>({
     <ScreenFrame {...frameProps}>
       <FlatList
         initialNumToRender={5}
-        windowSize={3}
+        windowSize={2}
         {...scrollProps}
         {...list}
         ListHeaderComponent={

@@ -49,6 +49,7 @@ export function TownshipPicker({
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
+        windowSize={5}
         contentContainerStyle={[
           styles.list,
           { paddingBottom: insets.bottom + SPACE.lg },

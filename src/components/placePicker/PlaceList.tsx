@@ -22,6 +22,7 @@ export function PlaceList({
 }: PlaceListProps): ReactElement {
   return (
     <FlatList
+      windowSize={5}
       data={places}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -58,7 +58,7 @@ export const common = {
   },
   place: {
     title: 'Choose a place',
-    search: 'Search by district or county',
+    search: 'Find a district',
     noMatch: 'No district matches “{{query}}”. Try its county.',
     useLocation: 'Use my location',
     locating: 'Finding you…',

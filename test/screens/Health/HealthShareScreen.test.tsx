@@ -86,7 +86,7 @@ describe('Health share', () => {
     await pressControl('Care reminder', 'tab');
     await pressControl("Da'an, Taipei");
     fireEvent.changeText(
-      screen.getByLabelText('Search by district or county'),
+      screen.getByLabelText('Find a district'),
       '左營',
     );
     await pressControl(/^Zuoying/);
