@@ -85,10 +85,7 @@ describe('Health share', () => {
 
     await pressControl('Care reminder', 'tab');
     await pressControl("Da'an, Taipei");
-    fireEvent.changeText(
-      screen.getByLabelText('Find a district'),
-      '左營',
-    );
+    fireEvent.changeText(screen.getByLabelText('Find a district'), '左營');
     await pressControl(/^Zuoying/);
 
     expect((await shareCard(services)).message).toMatch(
